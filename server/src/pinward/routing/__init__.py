@@ -1,0 +1,1 @@
+"""Drive, walk and transit directions."""

@@ -1,0 +1,1 @@
+"""Transit itineraries and departures from GTFS and GTFS-Realtime."""
