@@ -1,0 +1,19 @@
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Unlike `slice`, never splits a surrogate pair. */
+export function truncateCodePoints(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
+}
+
+/** Trims, and removes control characters and lone surrogates, which PostgreSQL and XML reject. */
+export function sanitizeText(text: string): string {
+  // eslint-disable-next-line no-control-regex -- The pattern exists to match control characters.
+  return text.replace(/[\u0000-\u0008\u000B\u000C\u000E-\u001F\uD800-\uDFFF]/gu, '').trim();
+}
+
+/** `formatCount(1200, 'pin')` is "1,200 pins". */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
+}

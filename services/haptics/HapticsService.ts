@@ -1,0 +1,5 @@
+export type HapticEvent = 'selection' | 'success' | 'delete';
+
+export type HapticsService = {
+  playHaptic(event: HapticEvent): void;
+};
