@@ -1,0 +1,1 @@
+"""Request limits that all API processes share through Redis."""
