@@ -1,0 +1,32 @@
+import { AxiosError } from 'axios';
+
+import { SECOND_MS } from '@/lib/time';
+
+import { ApiError } from './ApiError';
+import { createClient, type Client } from './generated/client';
+import { zErrorResponse } from './generated/zod.gen';
+
+export const API_TIMEOUT_MS = 10 * SECOND_MS;
+
+export type ApiClient = Client;
+
+/** Creates the `client` option of the generated functions. It adds no identifier to a request. */
+export function createApiClient(baseUrl: string): ApiClient {
+  const client = createClient({
+    baseURL: baseUrl.replace(/\/+$/, ''),
+    timeout: API_TIMEOUT_MS,
+    throwOnError: true,
+    // React Native sends stored cookies by default, and a load balancer's cookie is an identifier.
+    withCredentials: false,
+    transitional: { clarifyTimeoutError: true },
+  });
+  client.instance.interceptors.response.use(undefined, (error: AxiosError) =>
+    Promise.reject(toApiError(error)),
+  );
+  return client;
+}
+
+function toApiError({ code, response }: AxiosError): ApiError {
+  if (!response) return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
+  return new ApiError('http', response.status, zErrorResponse.safeParse(response.data).data?.code);
+}

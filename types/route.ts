@@ -1,0 +1,34 @@
+import type { RouteResponse } from '@/services/api/generated';
+
+import type { Point } from './geo';
+import type { TravelMode } from './travel';
+
+// Type-only, so that lib/ can use the API's types without importing a service.
+export type {
+  CongestedStretch,
+  Departure,
+  LegMode,
+  Maneuver,
+  RouteOption,
+  RouteRequest,
+  RouteResponse,
+  RouteStep,
+  StopDepartures,
+  TransitLeg,
+} from '@/services/api/generated';
+
+/** The cache key of a route. `departAt` applies to transit only; without it, the trip starts now. */
+export type RouteQuery = { destination: Point; mode: TravelMode; departAt?: string };
+
+export type CachedRoute = { response: RouteResponse; origin: Point; fetchedAtMs: number };
+
+export type RouteFailure =
+  | 'offline'
+  | 'timeout'
+  | 'unavailable'
+  | 'refused'
+  | 'outside_coverage'
+  | 'no_route'
+  | 'no_transit_data'
+  | 'no_transit_route'
+  | 'no_location';
