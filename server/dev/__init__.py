@@ -1,0 +1,1 @@
+"""Development tooling. Nothing in the pinward package imports it."""

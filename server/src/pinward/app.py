@@ -1,0 +1,55 @@
+"""The FastAPI application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from pinward.error_handlers import register_error_handlers
+from pinward.errors import describe_errors
+from pinward.geocoding.router import router as geocoding_router
+from pinward.health.router import router as health_router
+from pinward.rate_limits.limiter import RateLimiter
+from pinward.resources import Resources, load_resources
+from pinward.routing.pool import RoutingPool
+from pinward.routing.router import router as routing_router
+
+ROUTERS = [routing_router, geocoding_router, health_router]
+
+
+def create_app(resources: Resources | None = None) -> FastAPI:
+    """Create the API. Without `resources`, it loads them from the environment at startup."""
+    app = FastAPI(
+        title="Pinward",
+        version=version("pinward"),
+        lifespan=lambda app: run_lifespan(app, resources or load_resources()),
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses=describe_errors(
+            "invalid_request",
+            "payload_too_large",
+            "rate_limited",
+            "internal_error",
+            "service_unavailable",
+        ),
+        # The documentation pages load their scripts from a third-party CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI, resources: Resources) -> AsyncIterator[None]:
+    settings = resources.settings
+    routing_pool = RoutingPool(settings.routing_threads, settings.routing_queue_size)
+    app.state.resources = resources
+    app.state.routing_pool = routing_pool
+    app.state.rate_limiter = RateLimiter(resources)
+    yield
+    routing_pool.close()
+    resources.close()

@@ -1,0 +1,37 @@
+"""FastAPI dependencies that every router can use.
+
+The getters are coroutines because FastAPI would run a plain function in a worker thread.
+"""
+
+from collections.abc import Iterator
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.orm import Session
+
+from pinward.resources import Resources
+from pinward.routing.pool import RoutingPool
+
+
+async def get_resources(connection: HTTPConnection) -> Resources:
+    resources: Resources = connection.app.state.resources
+    return resources
+
+
+async def get_routing_pool(connection: HTTPConnection) -> RoutingPool:
+    routing_pool: RoutingPool = connection.app.state.routing_pool
+    return routing_pool
+
+
+ResourcesDependency = Annotated[Resources, Depends(get_resources)]
+RoutingPoolDependency = Annotated[RoutingPool, Depends(get_routing_pool)]
+
+
+def open_session(resources: ResourcesDependency) -> Iterator[Session]:
+    """Yield a session that rolls back whatever the route has not committed."""
+    with resources.session_factory() as session:
+        yield session
+
+
+SessionDependency = Annotated[Session, Depends(open_session, scope="function")]

@@ -1,0 +1,1 @@
+"""Reverse geocoding from OpenStreetMap addresses and streets."""

@@ -1,0 +1,46 @@
+"""Lookup of the address nearest to a point."""
+
+from sqlalchemy import Engine, text
+
+from pinward.geocoding.projection import project_distance, project_position
+from pinward.geocoding.schemas import ReverseGeocodeResponse
+from pinward.regions.registry import RegionRegistry
+from pinward.schemas import Point
+
+MAX_HOUSE_DISTANCE_METERS = 50
+MAX_STREET_DISTANCE_METERS = 200
+
+# Each branch matches one partial GiST index of AddressPoint.
+NEAREST_ADDRESS_QUERY = text("""
+    (SELECT address, street, has_house_number FROM address_points
+     WHERE has_house_number AND region_version = :version
+       AND point(x, y) <@ circle(point(:x, :y), :house_radius)
+     ORDER BY point(x, y) <-> point(:x, :y) LIMIT 1)
+    UNION ALL
+    (SELECT address, street, has_house_number FROM address_points
+     WHERE NOT has_house_number AND region_version = :version
+       AND point(x, y) <@ circle(point(:x, :y), :street_radius)
+     ORDER BY point(x, y) <-> point(:x, :y) LIMIT 1)
+    ORDER BY has_house_number DESC LIMIT 1
+""")
+
+
+def find_nearest_address(
+    engine: Engine, regions: RegionRegistry, point: Point
+) -> ReverseGeocodeResponse:
+    """Return the nearest house number, else the nearest named street, else nulls."""
+    x, y = project_position((point.lat, point.lon))
+    parameters = {
+        "x": x,
+        "y": y,
+        "house_radius": project_distance(MAX_HOUSE_DISTANCE_METERS, point.lat),
+        "street_radius": project_distance(MAX_STREET_DISTANCE_METERS, point.lat),
+    }
+    for region in regions.find_covering_regions(point):
+        with engine.connect() as connection:
+            row = connection.execute(
+                NEAREST_ADDRESS_QUERY, {**parameters, "version": region.version}
+            ).first()
+        if row is not None:
+            return ReverseGeocodeResponse(address=row.address, street=row.street)
+    return ReverseGeocodeResponse(address=None, street=None)

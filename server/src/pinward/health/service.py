@@ -1,0 +1,50 @@
+"""Probes of PostgreSQL and Redis, and the age of each region's data."""
+
+from datetime import datetime
+
+from redis import Redis, RedisError
+from sqlalchemy import Engine, select
+from sqlalchemy.exc import SQLAlchemyError
+
+from pinward.health.schemas import Health, RegionHealth, ServiceState
+from pinward.regions.region import Region
+from pinward.resources import Resources
+
+
+def check_health(resources: Resources) -> Health:
+    database = _probe_database(resources.engine)
+    redis = probe_redis(resources.redis)
+    now = resources.clock()
+    return Health(
+        status="ok" if database == redis == "up" else "degraded",
+        database=database,
+        redis=redis,
+        regions=[describe_region(region, now) for region in resources.regions.list_regions()],
+    )
+
+
+def describe_region(region: Region, now: datetime) -> RegionHealth:
+    return RegionHealth(
+        name=region.name,
+        bounds=region.bounds,
+        time_zone=region.time_zone.key,
+        imported_at=region.imported_at,
+        map_data_age_days=(now - region.map_data_at).days if region.map_data_at else None,
+    )
+
+
+def probe_redis(redis: Redis) -> ServiceState:
+    try:
+        redis.ping()
+    except RedisError:
+        return "down"
+    return "up"
+
+
+def _probe_database(engine: Engine) -> ServiceState:
+    try:
+        with engine.connect() as connection:
+            connection.execute(select(1))
+    except SQLAlchemyError:
+        return "down"
+    return "up"

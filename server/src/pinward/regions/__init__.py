@@ -1,0 +1,1 @@
+"""Imported map regions: building, storing and finding them."""

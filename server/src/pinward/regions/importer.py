@@ -1,0 +1,64 @@
+"""The steps of a region import."""
+
+import re
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from zoneinfo import ZoneInfo
+
+from pinward.errors import DataImportError
+from pinward.geocoding.importer import import_addresses
+from pinward.regions.extract import inspect_extract
+from pinward.regions.region import MANIFEST_NAME, Region, RegionManifest
+from pinward.regions.routing_check import check_routing
+from pinward.regions.tiles import build_tiles
+from pinward.regions.versions import stage_version
+from pinward.resources import Resources
+
+REGION_NAME_PATTERN = re.compile(r"[a-z0-9][a-z0-9-]{0,39}")
+
+
+@dataclass(frozen=True)
+class RegionInput:
+    name: str
+    osm_path: Path
+    time_zone: ZoneInfo
+    boundary_path: Path | None = None
+    gtfs_paths: Sequence[Path] = ()
+
+
+def import_region(
+    resources: Resources, region_input: RegionInput, report_progress: Callable[[str], None]
+) -> Region:
+    """Build a new version of the region and serve it. On failure the old one keeps serving."""
+    if not REGION_NAME_PATTERN.fullmatch(region_input.name):
+        raise DataImportError(
+            f"A region name must be 1 to 40 lowercase letters, digits and hyphens, "
+            f"got {region_input.name!r}"
+        )
+    osm_path = region_input.osm_path.absolute()
+
+    with stage_version(resources, region_input.name) as directory:
+        report_progress(f"Reading {osm_path.name}")
+        summary = inspect_extract(osm_path)
+        manifest = RegionManifest(
+            bounds=summary.bounds,
+            time_zone=region_input.time_zone,
+            imported_at=resources.clock(),
+            map_data_at=summary.latest_edit_at,
+        )
+        (directory / MANIFEST_NAME).write_text(manifest.model_dump_json(indent=2))
+        region = Region(directory, manifest)
+
+        report_progress("Building the routing graph")
+        boundary_path = (region_input.boundary_path or osm_path).absolute()
+        with TemporaryDirectory(dir=directory) as work_directory:
+            build_tiles(osm_path, boundary_path, region.time_zone, directory, Path(work_directory))
+
+        report_progress("Checking sample routes")
+        check_routing(region, summary.sample_points)
+
+        report_progress("Importing addresses")
+        import_addresses(resources.engine, region, osm_path)
+    return region

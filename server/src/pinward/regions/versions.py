@@ -1,0 +1,84 @@
+"""Creation, activation and deletion of region versions.
+
+A version's files and address rows are complete before the `current` link points to it, so one
+rename switches both, and a killed import leaves only an unreferenced version behind.
+"""
+
+import fcntl
+import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from uuid import uuid4
+
+from pinward.errors import DataImportError
+from pinward.geocoding.importer import delete_addresses
+from pinward.regions.registry import CURRENT_LINK_NAME
+from pinward.resources import Resources
+
+# The replaced version stays for requests in flight and for hosts that have not copied the new one.
+PREVIOUS_LINK_NAME = "previous"
+VERSION_PREFIX = "version-"
+
+
+@contextmanager
+def stage_version(resources: Resources, name: str) -> Iterator[Path]:
+    """Yield an empty version directory and make it current if the block succeeds."""
+    region_directory = resources.regions.directory / name
+    with _lock_region(region_directory):
+        _delete_unlinked_versions(resources, region_directory)
+        version_directory = region_directory / f"{VERSION_PREFIX}{uuid4().hex[:12]}"
+        version_directory.mkdir()
+        try:
+            yield version_directory
+            _activate_version(version_directory)
+        finally:
+            _delete_unlinked_versions(resources, region_directory)
+
+
+def delete_region(resources: Resources, name: str) -> None:
+    """Delete every version of the region, its addresses and its feed settings."""
+    region = resources.regions.find_region(name)
+    if region is None:
+        raise DataImportError(f"No region is named {name!r}")
+    with _lock_region(region.state_directory):
+        delete_addresses(resources.engine, name, retained_versions=set())
+        (region.state_directory / CURRENT_LINK_NAME).unlink()
+        shutil.rmtree(region.state_directory)
+
+
+@contextmanager
+def _lock_region(region_directory: Path) -> Iterator[None]:
+    """Hold an exclusive lock that the kernel releases if the process is killed."""
+    region_directory.mkdir(parents=True, exist_ok=True)
+    with (region_directory / "import.lock").open("w") as lock_file:
+        try:
+            fcntl.flock(lock_file, fcntl.LOCK_EX | fcntl.LOCK_NB)
+        except BlockingIOError as error:
+            raise DataImportError(
+                f"Another process is importing region {region_directory.name!r}"
+            ) from error
+        yield
+
+
+def _activate_version(version_directory: Path) -> None:
+    current_link = version_directory.with_name(CURRENT_LINK_NAME)
+    if current_link.is_symlink():
+        _replace_link(current_link.with_name(PREVIOUS_LINK_NAME), current_link.readlink().name)
+    _replace_link(current_link, version_directory.name)
+
+
+def _replace_link(link: Path, target: str) -> None:
+    temporary_link = link.with_suffix(".new")
+    temporary_link.unlink(missing_ok=True)
+    temporary_link.symlink_to(target)
+    temporary_link.replace(link)
+
+
+def _delete_unlinked_versions(resources: Resources, region_directory: Path) -> None:
+    links = [region_directory / CURRENT_LINK_NAME, region_directory / PREVIOUS_LINK_NAME]
+    retained_versions = {link.readlink().name for link in links if link.is_symlink()}
+    for directory in region_directory.glob(f"{VERSION_PREFIX}*"):
+        if directory.name not in retained_versions:
+            shutil.rmtree(directory)
+    delete_addresses(resources.engine, region_directory.name, retained_versions)

@@ -1,0 +1,74 @@
+"""Route requests to Valhalla, and the parts of its response that are read."""
+
+from typing import Any, Literal, NotRequired, TypedDict
+
+from valhalla import ValhallaError
+
+from pinward.errors import ApiError, ErrorCode
+from pinward.regions.region import Region
+from pinward.schemas import Point
+
+type Costing = Literal["auto", "pedestrian"]
+# Free-form JSON, as described in Valhalla's API reference.
+type ValhallaRequest = dict[str, Any]
+
+ALTERNATIVE_COUNT = 2
+CODE_BY_VALHALLA_ERROR: dict[int, ErrorCode] = {
+    154: "no_route",  # The distance exceeds the costing's limit.
+    170: "no_route",  # The locations are in unconnected tiles.
+    171: "outside_coverage",  # No edge is within the search cutoff.
+    441: "no_route",  # A location is unreachable.
+    442: "no_route",  # The search found no path.
+}
+
+
+class TripManeuver(TypedDict):
+    """`time` is in seconds and `length` in kilometers."""
+
+    type: int
+    instruction: str
+    street_names: NotRequired[list[str]]
+    time: float
+    length: float
+    begin_shape_index: int
+    end_shape_index: int
+
+
+class TripLeg(TypedDict):
+    maneuvers: list[TripManeuver]
+    shape: str
+
+
+class TripSummary(TypedDict):
+    time: float
+    length: float
+
+
+class Trip(TypedDict):
+    legs: list[TripLeg]
+    summary: TripSummary
+
+
+def build_location(point: Point) -> ValhallaRequest:
+    return {"lat": point.lat, "lon": point.lon}
+
+
+def build_route_request(origin: Point, destination: Point, costing: Costing) -> ValhallaRequest:
+    return {
+        "locations": [build_location(origin), build_location(destination)],
+        "costing": costing,
+        "alternates": ALTERNATIVE_COUNT,
+    }
+
+
+def request_trips(region: Region, request: ValhallaRequest) -> list[Trip]:
+    """Return the primary trip and its alternatives, fastest first."""
+    try:
+        response: Any = region.get_actor().route(request)
+    except ValhallaError as error:
+        if error.code not in CODE_BY_VALHALLA_ERROR:
+            raise
+        raise ApiError(CODE_BY_VALHALLA_ERROR[error.code], error.message) from error
+    trips: list[Trip] = [result["trip"] for result in [response, *response.get("alternates", [])]]
+    # Valhalla orders by cost, which includes penalties that take no time.
+    return sorted(trips, key=lambda trip: trip["summary"]["time"])

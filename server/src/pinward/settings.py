@@ -1,0 +1,40 @@
+"""Settings from environment variables. docs/operations.md describes each."""
+
+import os
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, PositiveInt, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+ENVIRONMENT_PREFIX = "PINWARD_"
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that migrations need."""
+
+    model_config = SettingsConfigDict(
+        env_prefix=ENVIRONMENT_PREFIX,
+        env_ignore_empty=True,
+        validate_by_name=True,
+        hide_input_in_errors=True,
+    )
+
+    database_url: str = Field(validation_alias="DATABASE_URL", pattern=r"^postgres")
+
+
+class Settings(DatabaseSettings):
+    redis_url: str = Field(validation_alias="REDIS_URL", pattern=r"^rediss?://")
+    data_directory: Path
+
+    trusted_proxies: str = Field("127.0.0.1,::1", description="Comma-separated IPs or networks.")
+    routing_threads: PositiveInt = os.cpu_count() or 1
+    routing_queue_size: PositiveInt = 64
+
+    smtp_host: str | None = None
+    smtp_port: PositiveInt = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    feedback_sender: str | None = None
+    feedback_recipient: str | None = None

@@ -1,0 +1,52 @@
+"""The Celery application and its periodic tasks."""
+
+import logging.config
+import socket
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from celery import Celery
+
+from pinward.logs import LOG_CONFIG
+from pinward.settings import Settings
+
+THREAD_COUNT = 4
+TASK_MODULES: list[str] = []
+INTERVAL_SECONDS_BY_TASK: dict[str, float] = {}
+
+
+def create_celery_app(settings: Settings) -> Celery:
+    app = Celery("pinward", broker=settings.redis_url, include=TASK_MODULES)
+    app.conf.update(
+        # Feed tasks write to the local data directory, so each copy of it has its own queue.
+        task_default_queue=f"pinward:{socket.gethostname()}:{settings.data_directory.resolve()}",
+        beat_schedule={
+            # A run that has not started when the next is due is dropped, so no backlog forms.
+            task: {"task": task, "schedule": interval, "options": {"expires": interval}}
+            for task, interval in INTERVAL_SECONDS_BY_TASK.items()
+        },
+        task_ignore_result=True,
+        broker_connection_max_retries=None,
+        worker_enable_remote_control=False,
+        worker_hijack_root_logger=False,
+    )
+    return app
+
+
+def run_worker(settings: Settings) -> None:
+    """Run the scheduler and the tasks until SIGINT or SIGTERM."""
+    logging.config.dictConfig(LOG_CONFIG)
+    with TemporaryDirectory() as schedule_directory:
+        create_celery_app(settings).worker_main(
+            [
+                "--quiet",
+                "worker",
+                "--pool=threads",
+                f"--concurrency={THREAD_COUNT}",
+                "--beat",
+                f"--schedule={Path(schedule_directory, 'schedule')}",
+                "--without-gossip",
+                "--without-mingle",
+                "--without-heartbeat",
+            ]
+        )
