@@ -15,8 +15,10 @@ from pinward.rate_limits.limiter import RateLimiter
 from pinward.resources import Resources, load_resources
 from pinward.routing.pool import RoutingPool
 from pinward.routing.router import router as routing_router
+from pinward.sync.router import router as sync_router
+from pinward.transit.router import router as transit_router
 
-ROUTERS = [routing_router, geocoding_router, health_router]
+ROUTERS = [routing_router, geocoding_router, sync_router, health_router, transit_router]
 
 
 def create_app(resources: Resources | None = None) -> FastAPI:

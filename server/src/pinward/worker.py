@@ -11,8 +11,12 @@ from pinward.logs import LOG_CONFIG
 from pinward.settings import Settings
 
 THREAD_COUNT = 4
-TASK_MODULES: list[str] = []
-INTERVAL_SECONDS_BY_TASK: dict[str, float] = {}
+TASK_MODULES: list[str] = [
+    "pinward.transit.tasks",
+]
+INTERVAL_SECONDS_BY_TASK: dict[str, float] = {
+    "transit.poll_realtime": 30,
+}
 
 
 def create_celery_app(settings: Settings) -> Celery:

@@ -9,13 +9,12 @@ from pinward.regions.registry import RegionRegistry
 from pinward.routing.engine import build_route_request, request_trips
 from pinward.routing.parsing import build_route_response, parse_trips
 from pinward.routing.schemas import RouteRequest, RouteResponse, TravelMode
+from pinward.transit.service import plan_transit_route
 
 type RoutePlanner = Callable[[Region, RouteRequest, datetime], RouteResponse]
 
 
 def plan_street_route(region: Region, request: RouteRequest, _now: datetime) -> RouteResponse:
-    if request.mode == "transit":
-        raise ApiError("no_transit_data", f"Region {region.name!r} has no timetable")
     valhalla_request = build_route_request(
         request.origin, request.destination, "auto" if request.mode == "drive" else "pedestrian"
     )
@@ -24,7 +23,7 @@ def plan_street_route(region: Region, request: RouteRequest, _now: datetime) -> 
 
 PLANNER_BY_MODE: dict[TravelMode, RoutePlanner] = {
     "drive": plan_street_route,
-    "transit": plan_street_route,
+    "transit": plan_transit_route,
     "walk": plan_street_route,
 }
 

@@ -1,0 +1,1 @@
+"""Reading and validation of GTFS Schedule archives."""

@@ -1,0 +1,1 @@
+"""Compilation of GTFS feeds into a timetable."""

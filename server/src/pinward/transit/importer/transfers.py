@@ -1,0 +1,119 @@
+"""The changes between stops, from street walks, stations and the rules of transfers.txt."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from concurrent.futures import ThreadPoolExecutor
+from itertools import permutations, product
+from typing import NamedTuple
+
+import numpy as np
+
+from pinward.transit.geometry import Points, measure_distances, measure_path
+from pinward.transit.gtfs.stops import TransferType
+from pinward.transit.timetable import Stop
+from pinward.transit.walks import WALK_METERS_PER_SECOND, Walk, WalkRouter
+
+MAX_TRANSFER_METERS = 400
+"""In a straight line."""
+MAX_TRANSFER_WALK_SECONDS = 600
+CHANGE_MARGIN_SECONDS = 60
+STATION_DETOUR_FACTOR = 2
+THREAD_COUNT = 4
+
+type StopPair = tuple[int, int]
+
+
+class TransferRule(NamedTuple):
+    from_stop: int
+    to_stop: int
+    transfer_type: int
+    min_seconds: int | None
+
+
+class Transfer(NamedTuple):
+    from_stop: int
+    to_stop: int
+    seconds: int
+    walk: Walk
+
+
+def build_transfers(
+    stops: Sequence[Stop], served_stops: list[int], rules: list[TransferRule], router: WalkRouter
+) -> list[Transfer]:
+    """Return every possible change, including those from a stop to itself."""
+    points = np.array([(stop.lat, stop.lon) for stop in stops])
+    platforms = defaultdict(list)
+    for stop in served_stops:
+        if (station := stops[stop].parent) is not None:
+            platforms[station].append(stop)
+    rules_by_pair = _expand_station_rules(rules, platforms)
+    street_walks = _route_nearby_stops(points, served_stops, router)
+    # The feed vouches for these pairs, even where the map has no corridor between the platforms.
+    declared_pairs = {
+        *((stop, stop) for stop in served_stops),
+        *(pair for group in platforms.values() for pair in permutations(group, 2)),
+        *rules_by_pair,
+    }
+    transfers = []
+    for pair in sorted(declared_pairs | street_walks.keys()):
+        walk = street_walks.get(pair) or _estimate_station_walk(points[list(pair)])
+        seconds = _get_transfer_seconds(walk, rules_by_pair.get(pair))
+        if seconds is not None:
+            transfers.append(Transfer(*pair, seconds, Walk(min(walk.seconds, seconds), walk.path)))
+    return transfers
+
+
+def _get_transfer_seconds(walk: Walk, rule: TransferRule | None) -> int | None:
+    match rule:
+        case TransferRule(transfer_type=TransferType.FORBIDDEN):
+            return None
+        case TransferRule(transfer_type=TransferType.TIMED):
+            return walk.seconds
+        case TransferRule(transfer_type=TransferType.MINIMUM_TIME, min_seconds=int(seconds)):
+            return seconds
+    return walk.seconds + CHANGE_MARGIN_SECONDS
+
+
+def _expand_station_rules(
+    rules: list[TransferRule], platforms: dict[int, list[int]]
+) -> dict[StopPair, TransferRule]:
+    """Apply a station's rule to its platforms, unless they have a rule of their own."""
+
+    def count_stations(rule: TransferRule) -> int:
+        return (rule.from_stop in platforms) + (rule.to_stop in platforms)
+
+    return {
+        pair: rule
+        for rule in sorted(rules, key=count_stations, reverse=True)
+        for pair in product(
+            platforms.get(rule.from_stop, [rule.from_stop]),
+            platforms.get(rule.to_stop, [rule.to_stop]),
+        )
+    }
+
+
+def _estimate_station_walk(ends: Points) -> Walk:
+    return Walk(round(measure_path(ends) * STATION_DETOUR_FACTOR / WALK_METERS_PER_SECOND), ends)
+
+
+def _route_nearby_stops(
+    points: Points, served_stops: list[int], router: WalkRouter
+) -> dict[StopPair, Walk]:
+    street_stops = [stop for stop in served_stops if router.is_near_street(points[stop])]
+    pairs = list(_find_nearby_pairs(points, street_stops))
+    with ThreadPoolExecutor(THREAD_COUNT) as executor:
+        found = list(executor.map(lambda pair: router.find_walk(*points[list(pair)]), pairs))
+    walks = {}
+    for (first, second), walk in zip(pairs, found, strict=True):
+        if walk and walk.seconds <= MAX_TRANSFER_WALK_SECONDS:
+            walks[first, second] = walk
+            walks[second, first] = Walk(walk.seconds, walk.path[::-1])
+    return walks
+
+
+def _find_nearby_pairs(points: Points, stops: list[int]) -> Iterator[StopPair]:
+    stop_points = points[stops]
+    for index, stop in enumerate(stops):
+        distances = measure_distances(stop_points[index], stop_points[:index])
+        for other in np.flatnonzero(distances <= MAX_TRANSFER_METERS):
+            yield stops[other], stop

@@ -1,0 +1,1 @@
+"""GTFS-Realtime trip updates: polling, matching and storage."""

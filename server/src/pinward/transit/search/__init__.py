@@ -1,0 +1,1 @@
+"""The stop-to-stop journey search."""

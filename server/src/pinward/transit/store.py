@@ -1,0 +1,71 @@
+"""Each process's cache of the regions' timetables, realtime snapshots and schedules."""
+
+import threading
+from contextlib import suppress
+from datetime import datetime
+from functools import lru_cache, partial
+from pathlib import Path
+from weakref import WeakKeyDictionary
+
+from pinward.regions.region import Region
+from pinward.transit.realtime.snapshot import SNAPSHOT_FILE_PATTERN, RealtimeSnapshot, load_snapshot
+from pinward.transit.schedule import Schedule, build_schedule
+from pinward.transit.search.engine import RaptorSearch
+from pinward.transit.search.interface import JourneySearch
+from pinward.transit.service_days import DAY_SECONDS
+from pinward.transit.timetable import TIMETABLE_DIRECTORY_NAME, Timetable, load_timetable
+
+SCHEDULE_CACHE_SIZE = 4
+
+
+class TransitStore:
+    def __init__(self, directory: Path) -> None:
+        self.directory = directory
+        self.timetable = load_timetable(directory)
+        self._lock = threading.Lock()
+        self._snapshots: dict[tuple[Path, int, int], RealtimeSnapshot] = {}
+        self._prepare_search = lru_cache(SCHEDULE_CACHE_SIZE)(
+            partial(_prepare_search, self.timetable)
+        )
+
+    def get_snapshot_path(self, source_name: str) -> Path:
+        return self.directory / SNAPSHOT_FILE_PATTERN.format(source_name=source_name)
+
+    def get_snapshots(self) -> list[RealtimeSnapshot]:
+        """Return the latest snapshot of each source, reading only files that have changed."""
+        snapshots = {}
+        for path in sorted(self.directory.glob(SNAPSHOT_FILE_PATTERN.format(source_name="*"))):
+            # An operator can remove a source at any moment.
+            with suppress(FileNotFoundError):
+                status = path.stat()
+                version = (path, status.st_ino, status.st_mtime_ns)
+                snapshots[version] = self._snapshots.get(version) or load_snapshot(path)
+        self._snapshots = snapshots
+        return list(snapshots.values())
+
+    def get_schedule(self, time: int, now: datetime) -> tuple[Schedule, JourneySearch]:
+        """Return the schedule that covers Unix `time`, with the updates that are fresh `now`."""
+        # The lock makes concurrent requests share one rebuild.
+        with self._lock:
+            snapshots = self.get_snapshots()
+            fresh = tuple(snapshot for snapshot in snapshots if snapshot.is_fresh(now.timestamp()))
+            return self._prepare_search(time // DAY_SECONDS, fresh)
+
+
+def _prepare_search(
+    timetable: Timetable, utc_day: int, snapshots: tuple[RealtimeSnapshot, ...]
+) -> tuple[Schedule, JourneySearch]:
+    updates = {key: stops for snapshot in snapshots for key, stops in snapshot.updates.items()}
+    schedule = build_schedule(timetable, utc_day, updates)
+    return schedule, RaptorSearch(schedule)
+
+
+_stores: WeakKeyDictionary[Region, TransitStore | None] = WeakKeyDictionary()
+
+
+def get_transit_store(region: Region) -> TransitStore | None:
+    """Return None if the region was imported without a GTFS feed."""
+    if region not in _stores:
+        directory = region.directory / TIMETABLE_DIRECTORY_NAME
+        _stores.setdefault(region, TransitStore(directory) if directory.exists() else None)
+    return _stores[region]

@@ -1,0 +1,70 @@
+"""Walks to, from and between stops, routed on streets by Valhalla."""
+
+from typing import Any, NamedTuple
+
+import numpy as np
+from valhalla.midgard.utils import decode_polyline
+
+from pinward.errors import ApiError
+from pinward.regions.region import Region
+from pinward.routing.engine import ValhallaRequest, request_trips
+from pinward.transit.geometry import Points, measure_path
+
+WALK_METERS_PER_SECOND = 5.1 / 3.6
+"""Valhalla's default walking speed."""
+MAX_STOP_SNAP_METERS = 100
+
+
+class Walk(NamedTuple):
+    seconds: int
+    path: Points
+
+
+class WalkRouter:
+    def __init__(self, region: Region) -> None:
+        self._region = region
+
+    def is_near_street(self, point: Points, snap_meters: int = MAX_STOP_SNAP_METERS) -> bool:
+        request = {"locations": [_build_location(point, snap_meters)], "costing": "pedestrian"}
+        # Valhalla's bindings do not type the JSON response.
+        response: Any = self._region.get_actor().locate(request)
+        return bool(response[0]["edges"])
+
+    def find_walk(
+        self,
+        start: Points,
+        end: Points,
+        start_snap_meters: int = MAX_STOP_SNAP_METERS,
+        end_snap_meters: int = MAX_STOP_SNAP_METERS,
+    ) -> Walk | None:
+        """Return None if an end is too far from a street, or if no street connects the ends."""
+        request = {
+            "locations": [
+                _build_location(start, start_snap_meters),
+                _build_location(end, end_snap_meters),
+            ],
+            "costing": "pedestrian",
+            "costing_options": {"pedestrian": {"use_ferry": 0}},
+            "directions_type": "none",
+        }
+        try:
+            (trip,) = request_trips(self._region, request)
+        except ApiError:
+            return None
+        # use_ferry only discourages the map's ferry routes, which have no timetable.
+        if trip["summary"].get("has_ferry"):
+            return None
+        street_path = np.array(decode_polyline(trip["legs"][0]["shape"], order="latlng"))
+        path = np.vstack([start, street_path, end])
+        snap_meters = max(measure_path(path) - trip["summary"]["length"] * 1000, 0)
+        return Walk(round(trip["summary"]["time"] + snap_meters / WALK_METERS_PER_SECOND), path)
+
+
+def _build_location(point: Points, snap_meters: int) -> ValhallaRequest:
+    lat, lon = point.tolist()
+    return {
+        "lat": lat,
+        "lon": lon,
+        "search_cutoff": snap_meters,
+        "search_filter": {"exclude_ferry": True},
+    }
