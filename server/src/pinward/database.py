@@ -3,14 +3,14 @@
 from datetime import datetime
 
 from sqlalchemy import DateTime, Engine, Text, create_engine, make_url
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, registry
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 5
 
 
 class Base(DeclarativeBase):
-    type_annotation_map = {datetime: DateTime(timezone=True), str: Text()}
+    registry = registry(type_annotation_map={datetime: DateTime(timezone=True), str: Text()})
 
 
 def create_database_engine(database_url: str) -> Engine:

@@ -4,7 +4,6 @@ import re
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from pathlib import Path
-from tempfile import TemporaryDirectory
 from zoneinfo import ZoneInfo
 
 from pinward.errors import DataImportError
@@ -37,7 +36,7 @@ def import_region(
             f"A region name must be 1 to 40 lowercase letters, digits and hyphens, "
             f"got {region_input.name!r}"
         )
-    osm_path = region_input.osm_path.absolute()
+    osm_path = region_input.osm_path
 
     with stage_version(resources, region_input.name) as directory:
         report_progress(f"Reading {osm_path.name}")
@@ -52,9 +51,7 @@ def import_region(
         region = Region(directory, manifest)
 
         report_progress("Building the routing graph")
-        boundary_path = (region_input.boundary_path or osm_path).absolute()
-        with TemporaryDirectory(dir=directory) as work_directory:
-            build_tiles(osm_path, boundary_path, region.time_zone, directory, Path(work_directory))
+        build_tiles(region, osm_path, region_input.boundary_path)
 
         report_progress("Checking sample routes")
         check_routing(region, summary.sample_points)
