@@ -20,7 +20,13 @@ export type {
 /** The cache key of a route. `departAt` applies to transit only; without it, the trip starts now. */
 export type RouteQuery = { destination: Point; mode: TravelMode; departAt?: string };
 
-export type CachedRoute = { response: RouteResponse; origin: Point; fetchedAtMs: number };
+export type CachedRoute = {
+  response: RouteResponse;
+  origin: Point;
+  /** The geometry that `response.currentRoute` describes. */
+  followedGeometry: string | null;
+  fetchedAtMs: number;
+};
 
 export type RouteFailure =
   | 'offline'
@@ -32,3 +38,10 @@ export type RouteFailure =
   | 'no_transit_data'
   | 'no_transit_route'
   | 'no_location';
+
+/** A failed refresh has both a `failure` and the earlier `route`, which is then stale. */
+export type RouteResult = {
+  route: CachedRoute | null;
+  failure: RouteFailure | null;
+  isStale: boolean;
+};

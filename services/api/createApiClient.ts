@@ -3,7 +3,7 @@ import { AxiosError } from 'axios';
 import { SECOND_MS } from '@/lib/time';
 
 import { ApiError } from './ApiError';
-import { createClient, type Client } from './generated/client';
+import { type Client, createClient } from './generated/client';
 import { zErrorResponse } from './generated/zod.gen';
 
 export const API_TIMEOUT_MS = 10 * SECOND_MS;

@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { isFixFresh } from '@/lib/fixQuality';
+import { buildRouteResult, isRouteExpired } from '@/lib/routes/staleness';
+import { SECOND_MS } from '@/lib/time';
+import { toRouteFailure } from '@/stores/routes/routeErrors';
+import type { RouteQuery, RouteResult } from '@/types/route';
+
+import { useIsForeground, useIsOnline } from './useEnvironment';
+import { useCoarsePosition } from './useLocation';
+import { useNow } from './useNow';
+import { useStores } from './useStores';
+
+const STALENESS_CHECK_INTERVAL_MS = 15 * SECOND_MS;
+const POSITION_THRESHOLD_METERS = 25;
+
+type Options = {
+  refreshIntervalMs?: number;
+  /** False reads the cache and makes no request. */
+  isEnabled?: boolean;
+  followedGeometry?: string;
+};
+
+/** The route is loading while both `route` and `failure` are null. */
+export type RouteState = RouteResult & { isFetching: boolean; refresh: () => void };
+
+/**
+ * Returns a cached route on the first render. While the screen is visible, it requests the route
+ * on foreground, on reconnect, when it expires and every `refreshIntervalMs`.
+ */
+export function useCachedRoute(
+  query: RouteQuery,
+  { refreshIntervalMs, isEnabled = true, followedGeometry }: Options = {},
+): RouteState {
+  const { location, routes } = useStores();
+  const isActive = useIsFocused() && isEnabled;
+  const isPolling = useIsForeground() && isActive;
+  const isOnline = useIsOnline();
+  const position = useCoarsePosition(POSITION_THRESHOLD_METERS);
+  const nowMs = useNow(STALENESS_CHECK_INTERVAL_MS);
+  const hasFreshFix = useStore(location, ({ fix }) => fix !== null && isFixFresh(fix, nowMs));
+
+  const { data, error, isFetching, refetch } = useQuery({
+    ...routes.buildQueryOptions(query, { followedGeometry }),
+    enabled: isActive,
+    refetchInterval: isPolling && refreshIntervalMs,
+    refetchOnReconnect: isPolling && 'always',
+    refetchOnWindowFocus: 'always',
+  });
+
+  const failure = toRouteFailure(error, isOnline);
+  const isExpired = data !== undefined && isRouteExpired(data, position, nowMs);
+  const needsRequest = isPolling && (failure === 'no_location' ? hasFreshFix : isExpired);
+
+  useEffect(() => {
+    if (needsRequest) void refetch({ cancelRefetch: false });
+  }, [needsRequest, refetch]);
+
+  return {
+    ...buildRouteResult(data ?? null, failure, position, nowMs),
+    isFetching,
+    refresh: () => void refetch(),
+  };
+}
