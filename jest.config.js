@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
+  'cheap-ruler',
   'expo',
   'kdbush',
   'react-native',
