@@ -12,12 +12,14 @@ from pinward.command_errors import report_command_errors
 from pinward.logs import LOG_CONFIG
 from pinward.regions.commands import app as region_commands
 from pinward.settings import Settings
+from pinward.traffic.commands import app as traffic_commands
 from pinward.transit.commands import app as realtime_commands
 from pinward.worker import run_worker
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(region_commands)
 app.add_typer(realtime_commands)
+app.add_typer(traffic_commands)
 
 
 @app.callback()

@@ -12,9 +12,13 @@ from pinward.settings import Settings
 
 THREAD_COUNT = 4
 TASK_MODULES: list[str] = [
+    "pinward.traffic.tasks",
+    "pinward.feedback.tasks",
     "pinward.transit.tasks",
 ]
 INTERVAL_SECONDS_BY_TASK: dict[str, float] = {
+    "traffic.refresh": 15,
+    "feedback.process_outbox": 5,
     "transit.poll_realtime": 30,
 }
 

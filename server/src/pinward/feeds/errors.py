@@ -2,8 +2,10 @@
 
 from pydantic import ValidationError
 
+from pinward.errors import DataImportError
 
-class FeedError(Exception):
+
+class FeedError(DataImportError):
     """A feed cannot be configured, downloaded or read. The message holds no credentials."""
 
 

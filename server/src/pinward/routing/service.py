@@ -9,6 +9,7 @@ from pinward.regions.registry import RegionRegistry
 from pinward.routing.engine import build_route_request, request_trips
 from pinward.routing.parsing import build_route_response, parse_trips
 from pinward.routing.schemas import RouteRequest, RouteResponse, TravelMode
+from pinward.traffic.drive_planner import plan_drive_route
 from pinward.transit.service import plan_transit_route
 
 type RoutePlanner = Callable[[Region, RouteRequest, datetime], RouteResponse]
@@ -22,7 +23,7 @@ def plan_street_route(region: Region, request: RouteRequest, _now: datetime) -> 
 
 
 PLANNER_BY_MODE: dict[TravelMode, RoutePlanner] = {
-    "drive": plan_street_route,
+    "drive": plan_drive_route,
     "transit": plan_transit_route,
     "walk": plan_street_route,
 }

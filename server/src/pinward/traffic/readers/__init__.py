@@ -1,0 +1,1 @@
+"""One reader per traffic feed format. Each turns bytes into a FeedReading."""
