@@ -45,3 +45,13 @@ export type RouteResult = {
   failure: RouteFailure | null;
   isStale: boolean;
 };
+
+/** A closed `selected` option is not among `options`, and its ETA no longer holds. */
+export type RouteSelection = {
+  options: readonly RouteOption[];
+  selected: RouteOption;
+  isClosed: boolean;
+};
+
+/** `savedSeconds` is null when the followed route is closed. */
+export type Detour = { option: RouteOption; savedSeconds: number | null };

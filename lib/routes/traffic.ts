@@ -1,4 +1,4 @@
-import type { RouteOption } from '@/types/route';
+import type { CongestedStretch, RouteOption } from '@/types/route';
 
 import { formatDuration } from '../format/duration';
 
@@ -8,4 +8,20 @@ const MIN_REPORTED_DELAY_SECONDS = 60;
 export function formatTrafficDelay({ traffic }: RouteOption): string | null {
   if (!traffic || traffic.delaySeconds < MIN_REPORTED_DELAY_SECONDS) return null;
   return `+${formatDuration(traffic.delaySeconds)} traffic`;
+}
+
+/** The worst congestion between a step's maneuver and the next one. */
+export function getStepCongestion(
+  { steps, traffic }: RouteOption,
+  stepIndex: number,
+): CongestedStretch['level'] | null {
+  const [step, nextStep] = steps.slice(stepIndex, stepIndex + 2);
+  if (!traffic || !step || !nextStep) return null;
+  const levels = traffic.stretches
+    .filter(
+      ({ startIndex, endIndex }) =>
+        startIndex < nextStep.geometryIndex && endIndex > step.geometryIndex,
+    )
+    .map(({ level }) => level);
+  return levels.includes('heavy') ? 'heavy' : (levels[0] ?? null);
 }

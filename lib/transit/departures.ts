@@ -1,0 +1,47 @@
+import { sortBy } from 'es-toolkit';
+
+import type { Departure } from '@/types/route';
+
+import { formatDuration } from '../format/duration';
+import { MINUTE_MS, SECOND_MS } from '../time';
+
+const ON_TIME_TOLERANCE_SECONDS = 60;
+const MAX_COUNTDOWN_MINUTES = 59;
+
+export function getDepartureTime({ expectedAt, scheduledAt }: Departure): string {
+  return expectedAt ?? scheduledAt;
+}
+
+function getDepartureMs(departure: Departure): number {
+  return Date.parse(getDepartureTime(departure));
+}
+
+/** The departures that have not left, earliest first. */
+export function selectUpcomingDepartures(
+  departures: readonly Departure[],
+  nowMs: number,
+): Departure[] {
+  const upcoming = departures.filter((departure) => getDepartureMs(departure) >= nowMs);
+  return sortBy(upcoming, [getDepartureMs]);
+}
+
+/** Rounded down, so that it never overstates the time left. Null from one hour on. */
+export function getCountdownMinutes(departure: Departure, nowMs: number): number | null {
+  const minutes = Math.floor((getDepartureMs(departure) - nowMs) / MINUTE_MS);
+  return minutes <= MAX_COUNTDOWN_MINUTES ? minutes : null;
+}
+
+/** Null without realtime data. */
+export function getDelaySeconds({ expectedAt, scheduledAt }: Departure): number | null {
+  return expectedAt ? (Date.parse(expectedAt) - Date.parse(scheduledAt)) / SECOND_MS : null;
+}
+
+export function describeDelay(delaySeconds: number): {
+  text: string;
+  color: 'success' | 'warning';
+} {
+  const magnitudeSeconds = Math.abs(delaySeconds);
+  if (magnitudeSeconds < ON_TIME_TOLERANCE_SECONDS) return { text: 'on time', color: 'success' };
+  const direction = delaySeconds > 0 ? 'late' : 'early';
+  return { text: `${formatDuration(magnitudeSeconds)} ${direction}`, color: 'warning' };
+}
