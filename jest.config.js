@@ -66,6 +66,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'release',
+      globalSetup: `${RELEASE_TEST_DIRECTORY}prebuild.ts`,
       testMatch: [`${RELEASE_TEST_DIRECTORY}**/*.test.ts`],
     },
   ],

@@ -29,5 +29,6 @@ export const LOGO_IMAGES = {
   'adaptive-icon-background': drawCanvas(STREET_BACKGROUND),
   'adaptive-icon-foreground': drawCanvas(drawPin(AMBER, ADAPTIVE_SCALE)),
   'adaptive-icon-monochrome': drawCanvas(drawPin('#FFFFFF', ADAPTIVE_SCALE)),
+  'notification-icon': drawCanvas(drawPin('#FFFFFF', 1.3)),
   splash: drawCanvas(drawPin(AMBER, 1)),
 };
