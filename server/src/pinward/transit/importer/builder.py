@@ -85,7 +85,7 @@ class TimetableBuilder:
             point=pl.Series(point_indices) + self._add_path(points),
         )
         self._tables["stop_times"].append(table)
-        self.served_stops += table["stop"].unique().sort()
+        self.served_stops += table["stop"].unique().sort().to_list()
         self.catalog.headsigns += headsigns
 
     def _add_stops(self, feed: GtfsFeed) -> None:
