@@ -7,7 +7,7 @@ from alembic import context
 from pinward.database import Base, create_database_engine
 from pinward.settings import DatabaseSettings
 
-MODEL_MODULES = ["pinward.geocoding.models", "pinward.sync.models"]
+MODEL_MODULES = ["pinward.feedback.models", "pinward.geocoding.models", "pinward.sync.models"]
 
 for module_name in MODEL_MODULES:
     import_module(module_name)

@@ -7,8 +7,10 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
+from pinward.body_limit import BodyLimitMiddleware
 from pinward.error_handlers import register_error_handlers
 from pinward.errors import describe_errors
+from pinward.feedback.router import router as feedback_router
 from pinward.geocoding.router import router as geocoding_router
 from pinward.health.router import router as health_router
 from pinward.rate_limits.limiter import RateLimiter
@@ -17,8 +19,16 @@ from pinward.routing.pool import RoutingPool
 from pinward.routing.router import router as routing_router
 from pinward.sync.router import router as sync_router
 from pinward.transit.router import router as transit_router
+from pinward.transit.search.engine import warm_up_search
 
-ROUTERS = [routing_router, geocoding_router, sync_router, health_router, transit_router]
+ROUTERS = [
+    routing_router,
+    geocoding_router,
+    sync_router,
+    health_router,
+    transit_router,
+    feedback_router,
+]
 
 
 def create_app(resources: Resources | None = None) -> FastAPI:
@@ -39,6 +49,7 @@ def create_app(resources: Resources | None = None) -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
+    app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
@@ -52,6 +63,7 @@ async def run_lifespan(app: FastAPI, resources: Resources) -> AsyncIterator[None
     app.state.resources = resources
     app.state.routing_pool = routing_pool
     app.state.rate_limiter = RateLimiter(resources)
+    warm_up_search()
     yield
     routing_pool.close()
     resources.close()

@@ -4,7 +4,7 @@ import os
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, PositiveInt, SecretStr
+from pydantic import EmailStr, Field, PositiveInt, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 ENVIRONMENT_PREFIX = "PINWARD_"
@@ -31,10 +31,17 @@ class Settings(DatabaseSettings):
     routing_threads: PositiveInt = os.cpu_count() or 1
     routing_queue_size: PositiveInt = 64
 
-    smtp_host: str | None = None
+    smtp_host: str = ""
     smtp_port: PositiveInt = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
-    feedback_sender: str | None = None
-    feedback_recipient: str | None = None
+    feedback_sender: EmailStr | None = None
+    feedback_recipient: EmailStr | None = None
+
+    @field_validator("feedback_sender", "feedback_recipient")
+    @classmethod
+    def require_address_with_smtp(cls, address: str | None, info: ValidationInfo) -> str | None:
+        if address is None and info.data.get("smtp_host"):
+            raise ValueError("required when PINWARD_SMTP_HOST is set")
+        return address

@@ -6,6 +6,8 @@ from pydantic import AwareDatetime, Field
 
 from pinward.regions.region import Bounds
 from pinward.schemas import ApiModel
+from pinward.traffic.schemas import TrafficSourceHealth
+from pinward.transit.health import TransitHealth
 
 type ServiceState = Literal["up", "down"]
 
@@ -18,6 +20,8 @@ class RegionHealth(ApiModel):
     map_data_age_days: int | None = Field(
         description="Days since the extract's latest street edit. Null without timestamps."
     )
+    transit: TransitHealth | None
+    traffic_sources: list[TrafficSourceHealth]
 
 
 class Health(ApiModel):

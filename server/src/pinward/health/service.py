@@ -9,6 +9,8 @@ from sqlalchemy.exc import SQLAlchemyError
 from pinward.health.schemas import Health, RegionHealth, ServiceState
 from pinward.regions.region import Region
 from pinward.resources import Resources
+from pinward.traffic.status import describe_traffic_sources
+from pinward.transit.health import describe_transit_health
 
 
 def check_health(resources: Resources) -> Health:
@@ -30,6 +32,8 @@ def describe_region(region: Region, now: datetime) -> RegionHealth:
         time_zone=region.time_zone.key,
         imported_at=region.imported_at,
         map_data_age_days=(now - region.map_data_at).days if region.map_data_at else None,
+        transit=describe_transit_health(region, now),
+        traffic_sources=describe_traffic_sources(region, now),
     )
 
 

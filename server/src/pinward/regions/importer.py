@@ -14,6 +14,7 @@ from pinward.regions.routing_check import check_routing
 from pinward.regions.tiles import build_tiles
 from pinward.regions.versions import stage_version
 from pinward.resources import Resources
+from pinward.transit.importer.service import import_timetable
 
 REGION_NAME_PATTERN = re.compile(r"[a-z0-9][a-z0-9-]{0,39}")
 
@@ -55,6 +56,9 @@ def import_region(
 
         report_progress("Checking sample routes")
         check_routing(region, summary.sample_points)
+
+        if region_input.gtfs_paths:
+            import_timetable(region, region_input.gtfs_paths, report_progress)
 
         report_progress("Importing addresses")
         import_addresses(resources.engine, region, osm_path)

@@ -15,17 +15,15 @@ from pinward.transit.service import plan_transit_route
 type RoutePlanner = Callable[[Region, RouteRequest, datetime], RouteResponse]
 
 
-def plan_street_route(region: Region, request: RouteRequest, _now: datetime) -> RouteResponse:
-    valhalla_request = build_route_request(
-        request.origin, request.destination, "auto" if request.mode == "drive" else "pedestrian"
-    )
+def plan_walk_route(region: Region, request: RouteRequest, _now: datetime) -> RouteResponse:
+    valhalla_request = build_route_request(request.origin, request.destination, "pedestrian")
     return build_route_response(parse_trips(request_trips(region, valhalla_request)))
 
 
 PLANNER_BY_MODE: dict[TravelMode, RoutePlanner] = {
     "drive": plan_drive_route,
     "transit": plan_transit_route,
-    "walk": plan_street_route,
+    "walk": plan_walk_route,
 }
 
 

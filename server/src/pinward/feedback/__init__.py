@@ -1,0 +1,1 @@
+"""Feedback and crash reports, stored in an outbox and mailed to the operator."""

@@ -1,0 +1,60 @@
+"""POST /feedback, /feedback/with-screenshot and /crash-reports."""
+
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Form, UploadFile, status
+
+from pinward.dependencies import ResourcesDependency
+from pinward.feedback.schemas import CrashReport, FeedbackReceipt, FeedbackRequest
+from pinward.feedback.screenshot import reencode_screenshot
+from pinward.feedback.service import store_crash_report, store_feedback
+from pinward.rate_limits.dependencies import RateLimiterDependency, limit_by_address
+from pinward.rate_limits.limiter import RateLimit
+
+INSTALL_LIMIT = RateLimit("feedback-install", "10/hour", fails_open=True)
+ADDRESS_LIMIT = RateLimit("feedback-address", "60/hour", fails_open=True)
+CRASH_REPORT_LIMIT = RateLimit("crash-report", "60/hour", fails_open=True)
+
+router = APIRouter(tags=["feedback"])
+
+
+class FeedbackForm(FeedbackRequest):
+    screenshot: UploadFile
+
+
+@router.post(
+    "/feedback",
+    status_code=status.HTTP_202_ACCEPTED,
+    dependencies=[Depends(limit_by_address(ADDRESS_LIMIT))],
+)
+def send_feedback(
+    feedback: FeedbackRequest, resources: ResourcesDependency, limiter: RateLimiterDependency
+) -> FeedbackReceipt:
+    """Store a message for mailing."""
+    limiter.enforce(INSTALL_LIMIT, str(feedback.install_id))
+    return store_feedback(resources, feedback)
+
+
+@router.post(
+    "/feedback/with-screenshot",
+    status_code=status.HTTP_202_ACCEPTED,
+    dependencies=[Depends(limit_by_address(ADDRESS_LIMIT))],
+)
+def send_feedback_with_screenshot(
+    form: Annotated[FeedbackForm, Form(media_type="multipart/form-data")],
+    resources: ResourcesDependency,
+    limiter: RateLimiterDependency,
+) -> FeedbackReceipt:
+    """Store a message and its PNG, JPEG or WebP screenshot for mailing."""
+    limiter.enforce(INSTALL_LIMIT, str(form.install_id))
+    return store_feedback(resources, form, reencode_screenshot(form.screenshot.file))
+
+
+@router.post(
+    "/crash-reports",
+    status_code=status.HTTP_204_NO_CONTENT,
+    dependencies=[Depends(limit_by_address(CRASH_REPORT_LIMIT))],
+)
+def send_crash_report(report: CrashReport, resources: ResourcesDependency) -> None:
+    """Store a crash report for mailing."""
+    store_crash_report(resources, report)
