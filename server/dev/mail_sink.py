@@ -1,0 +1,48 @@
+"""A loopback SMTP server that keeps the mail it receives in memory."""
+
+import socket
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass, field
+from email import message_from_bytes, policy
+from email.message import EmailMessage
+from typing import Any
+
+from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import SMTP, Envelope, Session
+
+LOOPBACK_HOST = "127.0.0.1"
+
+
+@dataclass
+class MailSink:
+    port: int
+    messages: list[EmailMessage] = field(default_factory=list)
+
+    # aiosmtpd calls the hook by this name.
+    async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
+        content = envelope.original_content or b""
+        self.messages.append(message_from_bytes(content, policy=policy.default))
+        return "250 OK"
+
+
+def find_free_port() -> int:
+    with socket.create_server((LOOPBACK_HOST, 0)) as server:
+        return int(server.getsockname()[1])
+
+
+@contextmanager
+def run_mail_sink(port: int | None = None, **controller_options: Any) -> Iterator[MailSink]:
+    """Run the sink in a thread. `controller_options` go to aiosmtpd, for TLS and logins."""
+    sink = MailSink(port or find_free_port())
+    controller = Controller(sink, LOOPBACK_HOST, sink.port, **controller_options)
+    controller.start()
+    try:
+        yield sink
+    finally:
+        controller.stop()
+
+
+def get_mail_text(mail: EmailMessage) -> str:
+    body = mail.get_body()
+    return "\n".join(body.get_content().splitlines()) if body else ""

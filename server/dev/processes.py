@@ -1,0 +1,37 @@
+"""The `pinward` command as a child process."""
+
+import os
+import subprocess
+import sysconfig
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+
+from pinward.settings import ENVIRONMENT_PREFIX, Settings
+
+PINWARD_COMMAND = Path(sysconfig.get_path("scripts"), "pinward")
+SHUTDOWN_TIMEOUT_SECONDS = 10
+
+
+def build_environment(settings: Settings) -> dict[str, str]:
+    """Return the environment in which `pinward` reads the same `settings`."""
+    environment = dict(os.environ)
+    for name, value in settings.model_dump(exclude_unset=True, exclude={"smtp_password"}).items():
+        variable = Settings.model_fields[name].validation_alias or ENVIRONMENT_PREFIX + name.upper()
+        environment[str(variable)] = str(value)
+    return environment
+
+
+@contextmanager
+def run_pinward(settings: Settings, *arguments: str) -> Iterator[subprocess.Popen[bytes]]:
+    """Run a command for the duration of the block."""
+    process = subprocess.Popen([PINWARD_COMMAND, *arguments], env=build_environment(settings))
+    try:
+        yield process
+    finally:
+        process.terminate()
+        try:
+            process.wait(SHUTDOWN_TIMEOUT_SECONDS)
+        except subprocess.TimeoutExpired:
+            process.kill()
+            process.wait()
