@@ -9,11 +9,14 @@ export function truncateCodePoints(text: string, maxLength: number): string {
 
 /** Trims, and removes control characters and lone surrogates, which PostgreSQL and XML reject. */
 export function sanitizeText(text: string): string {
-  // eslint-disable-next-line no-control-regex -- The pattern exists to match control characters.
   return text.replace(/[\u0000-\u0008\u000B\u000C\u000E-\u001F\uD800-\uDFFF]/gu, '').trim();
+}
+
+export function formatInteger(value: number): string {
+  return value.toLocaleString('en-US');
 }
 
 /** `formatCount(1200, 'pin')` is "1,200 pins". */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
+  return `${formatInteger(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
 }

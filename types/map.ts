@@ -18,11 +18,16 @@ export type MapLine = {
 
 /** `zoom` is the Web Mercator level at which the world is 256 * 2^zoom dp wide. */
 export type MapCamera =
-  | { kind: 'center'; center: Point; zoom: number }
-  | { kind: 'fit'; points: readonly Point[] };
+  { kind: 'center'; center: Point; zoom: number } | { kind: 'fit'; points: readonly Point[] };
 
 /** `west` is greater than `east` when the viewport crosses the antimeridian. */
-export type MapViewport = { west: number; south: number; east: number; north: number; zoom: number };
+export type MapViewport = {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+  zoom: number;
+};
 
 /** Heights in dp that panels cover. The camera and the map's legal label avoid them. */
 export type MapInsets = { top: number; bottom: number };

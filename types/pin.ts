@@ -18,9 +18,11 @@ export type Pin = PinEdit & {
   updatedAt: string;
   lastUsedAt: string | null;
   deleted: false;
-  /** Device-local, as are `lastTravelMode` and `lostEdit`. */
+  /** Device-local, as are the fields below. */
   syncState: SyncState;
   lastTravelMode: TravelMode | null;
+  /** False when only a use or an address lookup made the pin `local`. */
+  hasUnsyncedEdit: boolean;
   /** The unsynced edit that lost to a later edit from another device. */
   lostEdit: PinEdit | null;
 };

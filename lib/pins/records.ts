@@ -1,9 +1,10 @@
 import { PIN_TYPE_LABELS } from '@/constants/labels';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import type { Destination } from '@/types/destination';
 import type { Point } from '@/types/geo';
 import type { Pin, PinEdit, PinRecord, PinTombstone, PinType } from '@/types/pin';
+import type { TravelMode } from '@/types/travel';
 
-import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { formatCoordinates } from '../format/coordinates';
 import { isSamePoint } from '../geo';
 import { truncateCodePoints } from '../text';
@@ -38,6 +39,7 @@ export function createPin(id: string, edit: PinEdit, address: string | null, now
     deleted: false,
     syncState: 'local',
     lastTravelMode: null,
+    hasUnsyncedEdit: true,
     lostEdit: null,
   };
 }
@@ -51,6 +53,7 @@ export function applyPinEdit(pin: Pin, changes: Partial<PinEdit>, nowMs: number)
     address: isSamePoint(pin, edit) ? pin.address : null,
     updatedAt: getNextUpdatedAt(pin.updatedAt, nowMs),
     syncState: 'local',
+    hasUnsyncedEdit: true,
     lostEdit: null,
   };
 }
@@ -62,4 +65,24 @@ export function createTombstone({ id, updatedAt }: Pin, nowMs: number): PinTombs
 /** The restored pin is newer than the tombstone, which may already be on other devices. */
 export function restoreDeletedPin(pin: Pin, tombstone: PinTombstone, nowMs: number): Pin {
   return applyPinEdit({ ...pin, updatedAt: tombstone.updatedAt }, {}, nowMs);
+}
+
+/** A use is not an edit: `updatedAt` stays, and `lastUsedAt` never decreases. */
+export function recordPinUse(pin: Pin, mode: TravelMode | null, usedAtMs: number): Pin {
+  return {
+    ...pin,
+    lastUsedAt: toTimestamp(Math.max(usedAtMs, getLastUsedMs(pin))),
+    lastTravelMode: mode ?? pin.lastTravelMode,
+    syncState: 'local',
+  };
+}
+
+/** 0 for a pin that was never used. */
+export function getLastUsedMs(pin: Pick<Pin, 'lastUsedAt'>): number {
+  return pin.lastUsedAt === null ? 0 : Date.parse(pin.lastUsedAt);
+}
+
+/** The mode of a one-touch Go. */
+export function selectPinMode(pin: Pin, defaultMode: TravelMode): TravelMode {
+  return pin.lastTravelMode ?? (pin.type === 'car' ? 'walk' : defaultMode);
 }

@@ -6,6 +6,6 @@ export type LinkingService = {
   openAppSettings(): Promise<void>;
   /** Opens the system location switch on Android, and the app's settings on iOS. */
   openLocationSettings(): Promise<void>;
-  /** Reports the URL that launched the app, once per process, and every later incoming URL. */
+  /** Reports incoming URLs. The first listener also gets the one that launched the app. */
   watchIncomingUrls(listener: (url: string) => void): Unsubscribe;
 };

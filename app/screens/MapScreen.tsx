@@ -1,0 +1,107 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LocationBanner } from '@/components/map/LocationBanner';
+import { MapPanel } from '@/components/map/MapPanel';
+import { MapTools } from '@/components/map/MapTools';
+import { PinMap } from '@/components/map/PinMap';
+import { DamagedDataBanner } from '@/components/pins/DamagedDataBanner';
+import { SavePinSheet } from '@/components/pins/SavePinSheet';
+import { PassThroughView } from '@/components/ui/PassThroughView';
+import { TAB_BAR_HEIGHT } from '@/constants/theme';
+import { useFollowingCamera } from '@/hooks/useFollowingCamera';
+import { useLocationAccess, useLocationUpdates } from '@/hooks/useLocation';
+import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
+import { useStores } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
+import { buildCenterCamera, STREET_ZOOM } from '@/lib/mapCamera';
+import type { Point } from '@/types/geo';
+import type { MapMarker } from '@/types/map';
+import type { Pin, PinDraft } from '@/types/pin';
+
+import type { TabScreenProps } from '../navigation/routes';
+
+const MIN_VISIBLE_MAP_HEIGHT = 120;
+
+export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactElement {
+  const draft = route.params?.draft;
+  const { tw } = useTheme();
+  const { toasts } = useStores();
+  const safeArea = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const access = useLocationAccess();
+  const { camera, isFollowing, setFixedCamera } = useFollowingCamera();
+  const [topHeight, onTopLayout] = useMeasuredHeight();
+  const [panelHeight, onPanelLayout] = useMeasuredHeight();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [draftMarker, setDraftMarker] = useState<MapMarker | null>(null);
+  const draftCamera = useMemo(
+    () => draftMarker && buildCenterCamera(draftMarker.point, STREET_ZOOM),
+    [draftMarker],
+  );
+  useLocationUpdates();
+
+  // The sheet also covers the tab bar, which is below the map.
+  const sheetOverlap =
+    Math.min(sheetHeight, windowHeight - topHeight - MIN_VISIBLE_MAP_HEIGHT) -
+    (TAB_BAR_HEIGHT + safeArea.bottom);
+  const setDraft = (nextDraft?: PinDraft): void => navigation.setParams({ draft: nextDraft });
+  const openPin = (pinId: string): void => navigation.navigate('PinDetail', { pinId });
+
+  function handleLongPress(point: Point): void {
+    if (access === 'denied')
+      toasts.showToast({ message: 'Turn on location to save pins.', tone: 'info' });
+    else setDraft({ point });
+  }
+
+  function handleSaved(pin: Pin): void {
+    if (draft?.point) setFixedCamera(draftCamera);
+    setDraft(undefined);
+    toasts.showToast({
+      message: `Saved ${pin.name}`,
+      tone: 'success',
+      actions: [{ label: 'View', onPress: () => openPin(pin.id) }],
+    });
+  }
+
+  return (
+    <View style={tw`flex-1`}>
+      <PinMap
+        camera={draftCamera ?? camera}
+        insets={{ top: topHeight, bottom: draft ? Math.max(sheetOverlap, 0) : panelHeight }}
+        draftMarker={draftMarker}
+        onCameraChange={setFixedCamera}
+        onPinPress={openPin}
+        onLongPress={handleLongPress}
+      />
+      <MapTools
+        bottomOffset={panelHeight}
+        isFollowing={isFollowing}
+        onCameraChange={setFixedCamera}
+      />
+      <PassThroughView
+        onLayout={onTopLayout}
+        style={[tw`absolute inset-x-3 top-0`, { paddingTop: safeArea.top + 12 }]}
+      >
+        <View style={tw.style('gap-2', draft && 'hidden')}>
+          <DamagedDataBanner />
+          <LocationBanner isFloating />
+        </View>
+      </PassThroughView>
+      <View onLayout={onPanelLayout} style={tw`absolute inset-x-3 bottom-0 pb-3`}>
+        <MapPanel onPinHere={() => setDraft({})} />
+      </View>
+      {draft ? (
+        <SavePinSheet
+          key={JSON.stringify(draft)}
+          draft={draft}
+          onMarkerChange={setDraftMarker}
+          onHeightChange={setSheetHeight}
+          onSaved={handleSaved}
+          onClose={() => setDraft(undefined)}
+        />
+      ) : null}
+    </View>
+  );
+}

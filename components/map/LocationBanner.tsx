@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { useLocationAccess } from '@/hooks/useLocation';
+import { useServices } from '@/hooks/useServices';
+import { useStores } from '@/hooks/useStores';
+
+import { Banner } from '../ui/Banner';
+
+/** Explains a missing or approximate position, and offers the step that fixes it. */
+export function LocationBanner({ isFloating }: { isFloating?: boolean }): ReactElement | null {
+  const { linking } = useServices();
+  const { location } = useStores();
+  const access = useLocationAccess();
+
+  if (access === 'precise') return null;
+  if (access === 'approximate') {
+    return (
+      <Banner
+        isFloating={isFloating}
+        icon="map-marker-radius"
+        iconColor="warning"
+        title="Location is approximate"
+        message="Pins may be far from where you stand."
+        action={{ label: 'Open settings', onPress: linking.openAppSettings }}
+      />
+    );
+  }
+
+  const actions = {
+    undetermined: { label: 'Allow', onPress: location.requestAccess },
+    denied: { label: 'Open settings', onPress: linking.openAppSettings },
+    disabled: { label: 'Open settings', onPress: linking.openLocationSettings },
+  };
+  return (
+    <Banner
+      isFloating={isFloating}
+      icon="map-marker-off"
+      iconColor="error"
+      title={access === 'disabled' ? "Your phone's location is off" : 'Location is off'}
+      message="Turn it on to save pins and see travel times."
+      action={actions[access]}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { sortPinsByActivity } from '@/lib/pins/sort';
+import { formatCount } from '@/lib/text';
+import type { Pin } from '@/types/pin';
+
+import { PIN_TYPE_STYLES } from '../pins/pinTypeStyles';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+
+const MAX_ROW_COUNT = 30;
+
+type Props = { pins: readonly Pin[]; onPinPress: (pinId: string) => void; onClose: () => void };
+
+/** Lists pins that are too close together for any zoom to separate. */
+export function OverlappingPinsSheet({ pins, onPinPress, onClose }: Props): ReactElement {
+  const footnote = pins.length > MAX_ROW_COUNT ? 'Older ones are in the Pins list.' : undefined;
+  return (
+    <Sheet title={`${formatCount(pins.length, 'pin')} here`} onClose={onClose}>
+      <ListGroup footnote={footnote}>
+        {sortPinsByActivity(pins)
+          .slice(0, MAX_ROW_COUNT)
+          .map((pin) => (
+            <ListRow
+              key={pin.id}
+              icon={PIN_TYPE_STYLES[pin.type].icon}
+              iconColor={PIN_TYPE_STYLES[pin.type].color}
+              label={pin.name}
+              onPress={() => {
+                onClose();
+                onPinPress(pin.id);
+              }}
+            />
+          ))}
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,112 @@
+import BottomSheet, {
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect } from 'react';
+import { BackHandler, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSheetAppearance } from '@/hooks/useSheetAppearance';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { FadeView } from './FadeView';
+import { IconButton } from './IconButton';
+import { ScreenFooter } from './ScreenFooter';
+import { SheetCountContext } from './SheetHost';
+
+type Props = {
+  title: string;
+  /** Called for the close button, the backdrop, a downward drag and Android's back button. */
+  onClose: () => void;
+  /** False while closing needs a confirmation, which a finished drag could not wait for. */
+  canDragToClose?: boolean;
+  isBackdropDimmed?: boolean;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  onContentHeightChange?: (height: number) => void;
+  children: ReactNode;
+};
+
+// BottomSheet takes the footer as a component. A new one on each render would remount it mid-press.
+const FooterContext = createContext<ReactNode>(null);
+
+function SheetFooter(props: BottomSheetFooterProps): ReactElement {
+  return (
+    <BottomSheetFooter {...props}>
+      <ScreenFooter>{useContext(FooterContext)}</ScreenFooter>
+    </BottomSheetFooter>
+  );
+}
+
+function SheetOverlay({
+  title,
+  onClose,
+  canDragToClose = true,
+  isBackdropDimmed = true,
+  footer,
+  onContentHeightChange,
+  children,
+}: Props): ReactElement {
+  const { tw } = useTheme();
+  const insets = useSafeAreaInsets();
+  const appearance = useSheetAppearance();
+  const setSheetCount = useContext(SheetCountContext);
+
+  useEffect(() => {
+    setSheetCount((count) => count + 1);
+    return () => setSheetCount((count) => count - 1);
+  }, [setSheetCount]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <FooterContext value={footer}>
+      <FadeView aria-hidden style={tw.style('absolute inset-0', isBackdropDimmed && 'bg-scrim/45')}>
+        <Pressable focusable={false} onPress={onClose} style={tw`flex-1`} />
+      </FadeView>
+      <BottomSheet
+        {...appearance}
+        topInset={insets.top + 8}
+        enablePanDownToClose={canDragToClose}
+        keyboardBlurBehavior="restore"
+        footerComponent={footer ? SheetFooter : undefined}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView
+          enableFooterMarginAdjustment={Boolean(footer)}
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={(_width: number, height: number) => onContentHeightChange?.(height)}
+        >
+          <View style={tw`-mt-2 flex-row items-center pl-4 pr-1.5`}>
+            <AppText role="heading" variant="label" style={tw`flex-1 text-[13px]`}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <View style={[tw`gap-4 px-4`, { paddingBottom: 16 + (footer ? 0 : insets.bottom) }]}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </FooterContext>
+  );
+}
+
+/** A modal bottom sheet. It is open while it is mounted and its screen has the focus. */
+export function Sheet(props: Props): ReactElement | null {
+  return useIsFocused() ? (
+    <Portal>
+      <SheetOverlay {...props} />
+    </Portal>
+  ) : null;
+}

@@ -1,0 +1,39 @@
+import type { DeviceService } from '@/services/device/DeviceService';
+import type { Services } from '@/services/Services';
+
+import { createFakeAccessibilityService } from './createFakeAccessibilityService';
+import { createFakeBackgroundLocationService } from './createFakeBackgroundLocationService';
+import { createFakeConnectivityService } from './createFakeConnectivityService';
+import { createFakeDeviceService } from './createFakeDeviceService';
+import { createFakeHapticsService } from './createFakeHapticsService';
+import { createFakeLifecycleService } from './createFakeLifecycleService';
+import { createFakeLinkingService } from './createFakeLinkingService';
+import { createFakeLocationService } from './createFakeLocationService';
+import { createFakeRoutingService } from './createFakeRoutingService';
+import { createFakeShareService } from './createFakeShareService';
+import { createFakeStorageService } from './createFakeStorageService';
+
+/** `Services` with each fake's controls. */
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- FakeServices is inferred from the result.
+export function createFakeServices(
+  osName: DeviceService['osName'] = 'ios',
+  MapView: Services['MapView'] = null,
+) {
+  return {
+    accessibility: createFakeAccessibilityService(),
+    backgroundLocation: createFakeBackgroundLocationService(),
+    connectivity: createFakeConnectivityService(),
+    device: createFakeDeviceService(osName),
+    haptics: createFakeHapticsService(),
+    lifecycle: createFakeLifecycleService(),
+    linking: createFakeLinkingService(),
+    location: createFakeLocationService(),
+    MapView,
+    routing: createFakeRoutingService(),
+    share: createFakeShareService(),
+    storage: createFakeStorageService(),
+    storeUrl: 'https://store.example/pinward',
+  } satisfies Services;
+}

@@ -1,0 +1,34 @@
+import type { ComponentType } from 'react';
+
+import type { MapViewProps } from '@/types/map';
+
+import type { AccessibilityService } from './accessibility/AccessibilityService';
+import type { BackgroundLocationService } from './backgroundLocation/BackgroundLocationService';
+import type { ConnectivityService } from './connectivity/ConnectivityService';
+import type { DeviceService } from './device/DeviceService';
+import type { HapticsService } from './haptics/HapticsService';
+import type { LifecycleService } from './lifecycle/LifecycleService';
+import type { LinkingService } from './linking/LinkingService';
+import type { LocationService } from './location/LocationService';
+import type { RoutingService } from './routing/RoutingService';
+import type { ShareService } from './share/ShareService';
+import type { StorageService } from './storage/StorageService';
+
+/** All of the app's I/O. An entry point builds it and passes it to `<App>`. */
+export type Services = {
+  accessibility: AccessibilityService;
+  backgroundLocation: BackgroundLocationService;
+  connectivity: ConnectivityService;
+  device: DeviceService;
+  haptics: HapticsService;
+  lifecycle: LifecycleService;
+  linking: LinkingService;
+  location: LocationService;
+  /** Null in an Android build without a map key. */
+  MapView: ComponentType<MapViewProps> | null;
+  routing: RoutingService;
+  share: ShareService;
+  storage: StorageService;
+  /** The app's store page, for "Share the app". Null when the build has none. */
+  storeUrl: string | null;
+};

@@ -1,0 +1,7 @@
+import type { Unsubscribe } from '@/types/subscription';
+
+export type AccessibilityService = {
+  /** Reports the current state and every change. */
+  watchScreenReader(listener: (isEnabled: boolean) => void): Unsubscribe;
+  announceText(text: string): void;
+};

@@ -1,0 +1,35 @@
+import { createNativeAccessibilityService } from './accessibility/createNativeAccessibilityService';
+import { createApiClient } from './api/createApiClient';
+import { createNativeBackgroundLocationService } from './backgroundLocation/createNativeBackgroundLocationService';
+import { createNativeConnectivityService } from './connectivity/createNativeConnectivityService';
+import { createNativeDeviceService } from './device/createNativeDeviceService';
+import { createNativeHapticsService } from './haptics/createNativeHapticsService';
+import { createNativeLifecycleService } from './lifecycle/createNativeLifecycleService';
+import { createNativeLinkingService } from './linking/createNativeLinkingService';
+import { createNativeLocationService } from './location/createNativeLocationService';
+import { getNativeMapView } from './map/NativeMapView';
+import { createHttpRoutingService } from './routing/createHttpRoutingService';
+import type { Services } from './Services';
+import { createNativeShareService } from './share/createNativeShareService';
+import { createNativeStorageService } from './storage/createNativeStorageService';
+
+type Config = { apiUrl: string; storeUrl: string | null };
+
+export function createNativeServices({ apiUrl, storeUrl }: Config): Services {
+  const apiClient = createApiClient(apiUrl);
+  return {
+    accessibility: createNativeAccessibilityService(),
+    backgroundLocation: createNativeBackgroundLocationService(),
+    connectivity: createNativeConnectivityService(),
+    device: createNativeDeviceService(),
+    haptics: createNativeHapticsService(),
+    lifecycle: createNativeLifecycleService(),
+    linking: createNativeLinkingService(),
+    location: createNativeLocationService(),
+    MapView: getNativeMapView(),
+    routing: createHttpRoutingService(apiClient),
+    share: createNativeShareService(),
+    storage: createNativeStorageService(),
+    storeUrl,
+  };
+}

@@ -1,0 +1,71 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import type { Services } from '@/services/Services';
+
+import { createDialogStore, type DialogStore } from './createDialogStore';
+import { createEnvironmentStore, type EnvironmentStore } from './createEnvironmentStore';
+import { createLocationStore, type LocationStore } from './createLocationStore';
+import { createPreferencesStore, type PreferencesStore } from './createPreferencesStore';
+import { createProfileStore, type ProfileStore } from './createProfileStore';
+import { createQuickNavStore, type QuickNavStore } from './createQuickNavStore';
+import { createToastStore, type ToastStore } from './createToastStore';
+import { type AddressLookup, createAddressLookup } from './pins/createAddressLookup';
+import { createPinStore, type PinStore } from './pins/createPinStore';
+import { createRouteCache, type RouteCache } from './routes/createRouteCache';
+import { createTripStore, type TripStore } from './trip/createTripStore';
+
+export type Stores = {
+  addresses: AddressLookup;
+  dialog: DialogStore;
+  environment: EnvironmentStore;
+  location: LocationStore;
+  pins: PinStore;
+  preferences: PreferencesStore;
+  profile: ProfileStore;
+  queryClient: QueryClient;
+  quickNav: QuickNavStore;
+  routes: RouteCache;
+  toasts: ToastStore;
+  trip: TripStore;
+};
+
+/** Performs no I/O. */
+export function createStores(services: Services): Stores {
+  const { storage } = services;
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { retry: false }, mutations: { networkMode: 'always' } },
+  });
+  const environment = createEnvironmentStore(services);
+  const location = createLocationStore(services.location, environment);
+  const pins = createPinStore(storage);
+  const profile = createProfileStore(storage, services.device);
+  const quickNav = createQuickNavStore(storage);
+
+  return {
+    addresses: createAddressLookup(services.routing, pins, queryClient),
+    dialog: createDialogStore(),
+    environment,
+    location,
+    pins,
+    preferences: createPreferencesStore(storage),
+    profile,
+    queryClient,
+    quickNav,
+    routes: createRouteCache(services, queryClient, location, environment),
+    toasts: createToastStore(),
+    trip: createTripStore(services),
+  };
+}
+
+/** Rejects when a read fails, and can then be called again. */
+export async function loadStores(stores: Stores): Promise<void> {
+  await Promise.all([
+    stores.pins.load(),
+    stores.preferences.load(),
+    stores.profile.load(),
+    stores.quickNav.load(),
+    stores.routes.load(),
+    stores.trip.load(),
+    stores.location.refreshAccess(),
+  ]);
+}

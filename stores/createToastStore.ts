@@ -1,0 +1,49 @@
+import { createStore } from 'zustand/vanilla';
+
+import { describeWriteError } from '@/lib/pins/errors';
+
+import type { ReadableStore } from './ReadableStore';
+
+// Toasts stack, so that a second delete does not take away the first one's Undo.
+const MAX_TOAST_COUNT = 3;
+
+type ToastContent = {
+  message: string;
+  /** A second line, such as a warning about the position's accuracy. */
+  detail?: string | null;
+  tone?: 'success' | 'error' | 'info';
+  /** Pressing an action also dismisses the toast. */
+  actions?: readonly { label: string; onPress: () => void }[];
+  /** `bottom` is above the tab bar. Defaults to `top`. */
+  placement?: 'top' | 'bottom';
+};
+
+export type Toast = ToastContent & { id: number };
+
+export type ToastStore = ReadableStore<{ toasts: readonly Toast[] }> & {
+  showToast(content: ToastContent): void;
+  /** Reports a rejected store action: `action().catch(toasts.showWriteError)`. */
+  showWriteError(error: unknown): void;
+  dismissToast(toastId: number): void;
+};
+
+export function createToastStore(): ToastStore {
+  const store = createStore<{ toasts: readonly Toast[] }>(() => ({ toasts: [] }));
+  let nextId = 1;
+
+  function showToast(content: ToastContent): void {
+    const toast = { ...content, id: nextId++ };
+    const otherToasts = store
+      .getState()
+      .toasts.filter(({ message, actions }) => actions || message !== content.message);
+    store.setState({ toasts: [...otherToasts, toast].slice(-MAX_TOAST_COUNT) });
+  }
+
+  return {
+    ...store,
+    showToast,
+    showWriteError: (error) => showToast({ message: describeWriteError(error), tone: 'error' }),
+    dismissToast: (toastId) =>
+      store.setState(({ toasts }) => ({ toasts: toasts.filter(({ id }) => id !== toastId) })),
+  };
+}

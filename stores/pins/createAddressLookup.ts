@@ -1,0 +1,72 @@
+import { type QueryClient, queryOptions, type UseQueryOptions } from '@tanstack/react-query';
+
+import { formatCoordinates } from '@/lib/format/coordinates';
+import { toPoint } from '@/lib/geo';
+import { applyPinEdit, buildDefaultName, isLivePin } from '@/lib/pins/records';
+import { sortPinsByActivity } from '@/lib/pins/sort';
+import type { RoutingService } from '@/services/routing/RoutingService';
+import type { Point } from '@/types/geo';
+import type { GeocodedAddress, Pin } from '@/types/pin';
+
+import type { PinStore } from './createPinStore';
+
+// Bounds the requests after a large import. Other pins get their address when they are opened.
+export const MAX_BACKFILL_COUNT = 20;
+
+export type AddressLookup = {
+  getQueryOptions(point: Point): UseQueryOptions<GeocodedAddress>;
+  /** Looks up and stores the pin's address. Resolves with null on failure, and never rejects. */
+  fillPinAddress(pin: Pin): Promise<GeocodedAddress | null>;
+  /** As `fillPinAddress`, and renames a pin that was saved with coordinates in its default name. */
+  completeNewPin(pin: Pin): Promise<void>;
+  /** Fills the missing addresses of the most recent pins, one request at a time. */
+  backfillAddresses(): Promise<void>;
+};
+
+export function createAddressLookup(
+  routing: RoutingService,
+  pins: PinStore,
+  queryClient: QueryClient,
+): AddressLookup {
+  function getQueryOptions(point: Point): UseQueryOptions<GeocodedAddress> {
+    return queryOptions<GeocodedAddress>({
+      queryKey: ['address', formatCoordinates(point)],
+      queryFn: () => routing.reverseGeocode(toPoint(point)),
+      staleTime: Infinity,
+      networkMode: 'always',
+      refetchOnReconnect: true,
+    });
+  }
+
+  async function fillPinAddress(pin: Pin): Promise<GeocodedAddress | null> {
+    try {
+      const result = await queryClient.fetchQuery(getQueryOptions(pin));
+      if (result.address !== null) await pins.fillAddress(pin.id, pin, result.address);
+      return result;
+    } catch {
+      // The pin keeps showing its coordinates until the next backfill.
+      return null;
+    }
+  }
+
+  async function completeNewPin(pin: Pin): Promise<void> {
+    if (pin.address !== null) return;
+    const street = (await fillPinAddress(pin))?.street;
+    if (!street || pin.name !== buildDefaultName(pin.type, pin, null)) return;
+    const name = buildDefaultName(pin.type, pin, street);
+    await pins.commitChanges((records) => {
+      const currentPin = records.get(pin.id);
+      const isUnedited = isLivePin(currentPin) && currentPin.updatedAt === pin.updatedAt;
+      return isUnedited ? [applyPinEdit(currentPin, { name }, Date.now())] : [];
+    });
+  }
+
+  async function backfillAddresses(): Promise<void> {
+    const pendingPins = pins.getState().pins.filter((pin) => pin.address === null);
+    for (const pin of sortPinsByActivity(pendingPins).slice(0, MAX_BACKFILL_COUNT)) {
+      if ((await fillPinAddress(pin)) === null) return;
+    }
+  }
+
+  return { getQueryOptions, fillPinAddress, completeNewPin, backfillAddresses };
+}
