@@ -6,13 +6,11 @@ from typing import Annotated, Literal
 from pydantic import AfterValidator, AwareDatetime, Field, PlainSerializer, StringConstraints
 
 from pinward.routing.schemas import TravelMode
-from pinward.schemas import ApiModel, Latitude, Longitude
+from pinward.schemas import TEXT_PATTERN, ApiModel, Latitude, Longitude
 
 # One day inside the range of datetime, so that no time zone conversion overflows.
 MIN_TIMESTAMP = datetime(1, 1, 2, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9999, 12, 31, tzinfo=UTC)
-# PostgreSQL cannot store NUL in a text column.
-TEXT_PATTERN = r"^[^\x00]*$"
 UUID_PATTERN = r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$"
 
 

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useStores } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
+import { listEditDifferences } from '@/lib/sync/conflicts';
+import type { Pin } from '@/types/pin';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { InlineMessage } from '../ui/InlineMessage';
+
+/** Offers the edit that lost to another device's. Renders nothing for a pin without one. */
+export function ConflictOffer({ pin }: { pin: Pin }): ReactElement | null {
+  const { tw } = useTheme();
+  const { sync, toasts } = useStores();
+  const { id, lostEdit } = pin;
+  if (!lostEdit) return null;
+
+  return (
+    <Card style={tw`gap-3 border-warning p-3`}>
+      <InlineMessage
+        tone="warning"
+        message="A later change on another device replaced your edit."
+      />
+      <View style={tw`gap-2 rounded-control bg-surfaceInset p-3`}>
+        {listEditDifferences(pin, lostEdit).map(({ label, value }) => (
+          <View key={label} accessible>
+            <AppText variant="label" color="textSecondary">{`${label} in your edit`}</AppText>
+            <AppText>{value}</AppText>
+          </View>
+        ))}
+      </View>
+      <View style={tw`flex-row flex-wrap gap-2`}>
+        <Button
+          isCompact
+          variant="secondary"
+          label="Dismiss"
+          accessibilityLabel="Dismiss my edit"
+          onPress={() => sync.dismissLostEdit(id).catch(toasts.showWriteError)}
+          style={tw`grow`}
+        />
+        <Button
+          isCompact
+          label="Restore my edit"
+          onPress={() => sync.restoreLostEdit(id, lostEdit).catch(toasts.showWriteError)}
+          style={tw`grow`}
+        />
+      </View>
+    </Card>
+  );
+}

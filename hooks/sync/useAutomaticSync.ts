@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+import { useStores } from '../useStores';
+
+/** Runs sync while mounted, and tells the user when it turns itself off. */
+export function useAutomaticSync(onOpenDevices: () => void): void {
+  const { sync, toasts } = useStores();
+  const openDevices = useLatestCallback(onOpenDevices);
+
+  useEffect(
+    () =>
+      sync.settings.subscribe(({ tokenLoss }, previous) => {
+        if (!tokenLoss || previous.tokenLoss || !previous.isEnabled) return;
+        toasts.showToast({
+          message: 'Sync is off on this device',
+          detail: 'Your pins are still here.',
+          tone: 'info',
+          actions: [{ label: 'View', onPress: openDevices }],
+        });
+      }),
+    [openDevices, sync, toasts],
+  );
+  useEffect(() => sync.startSyncing(), [sync]);
+}
