@@ -1,12 +1,16 @@
 """Creation and migration of the development and test databases."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 import psycopg
 from alembic import command
 from alembic.config import Config
 from psycopg import sql
 from psycopg.conninfo import conninfo_to_dict
+from sqlalchemy import make_url
 
 from pinward.database import CONNECT_TIMEOUT_SECONDS
 
@@ -20,6 +24,18 @@ def prepare_database(database_url: str) -> None:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
     command.upgrade(create_alembic_config(database_url), "head")
+
+
+@contextmanager
+def create_temporary_database(server_url: str) -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the same server as `server_url`."""
+    url = make_url(server_url).set(database=f"pinward_test_{uuid4().hex[:12]}")
+    database_url = url.render_as_string(hide_password=False)
+    try:
+        prepare_database(database_url)
+        yield database_url
+    finally:
+        drop_database(database_url)
 
 
 def drop_database(database_url: str) -> None:

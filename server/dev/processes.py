@@ -3,13 +3,17 @@
 import os
 import subprocess
 import sysconfig
+import time
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from pathlib import Path
+
+import httpx
 
 from pinward.settings import ENVIRONMENT_PREFIX, Settings
 
 PINWARD_COMMAND = Path(sysconfig.get_path("scripts"), "pinward")
+STARTUP_TIMEOUT_SECONDS = 180
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
 
@@ -35,3 +39,13 @@ def run_pinward(settings: Settings, *arguments: str) -> Iterator[subprocess.Pope
         except subprocess.TimeoutExpired:
             process.kill()
             process.wait()
+
+
+def wait_until_healthy(client: httpx.Client, process: subprocess.Popen[bytes]) -> None:
+    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
+    while process.poll() is None and time.monotonic() < deadline:
+        with suppress(httpx.TransportError):
+            client.get("/health").raise_for_status()
+            return
+        time.sleep(0.1)
+    raise RuntimeError(f"The server at {client.base_url} did not start")

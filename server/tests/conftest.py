@@ -10,15 +10,13 @@ import socket
 from contextlib import closing
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 import pytest
 from fastapi.testclient import TestClient
 from redis import Redis
-from sqlalchemy import make_url
 
-from dev.database import drop_database, prepare_database
+from dev.database import create_temporary_database
 from pinward.app import create_app
 from pinward.database import Base, create_database_engine
 from pinward.regions.importer import RegionInput, import_region
@@ -45,13 +43,8 @@ class ManualClock:
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = make_url(SERVER_URL).set(database=f"pinward_test_{uuid4().hex[:12]}")
-    rendered_url = url.render_as_string(hide_password=False)
-    try:
-        prepare_database(rendered_url)
-        yield rendered_url
-    finally:
-        drop_database(rendered_url)
+    with create_temporary_database(SERVER_URL) as url:
+        yield url
 
 
 @pytest.fixture(scope="session")

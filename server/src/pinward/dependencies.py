@@ -10,6 +10,8 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.orm import Session
 
+from pinward.rate_limits.dependencies import RateLimiterDependency, limit_by_address
+from pinward.rate_limits.limiter import RateLimit
 from pinward.resources import Resources
 from pinward.routing.pool import RoutingPool
 
@@ -35,3 +37,12 @@ def open_session(resources: ResourcesDependency) -> Iterator[Session]:
 
 
 SessionDependency = Annotated[Session, Depends(open_session, scope="function")]
+
+
+def limit_lookups(
+    connection: HTTPConnection, resources: ResourcesDependency, limiter: RateLimiterDependency
+) -> None:
+    """Apply the per-address limit that routes, addresses and departures share."""
+    limit = RateLimit("lookup", f"{resources.settings.lookups_per_minute}/minute", fails_open=True)
+    enforce_limit = limit_by_address(limit)
+    enforce_limit(connection, limiter)

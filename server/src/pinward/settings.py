@@ -28,6 +28,7 @@ class Settings(DatabaseSettings):
     data_directory: Path
 
     trusted_proxies: str = Field("127.0.0.1,::1", description="Comma-separated IPs or networks.")
+    lookups_per_minute: PositiveInt = 600
     routing_threads: PositiveInt = os.cpu_count() or 1
     routing_queue_size: PositiveInt = 64
 

@@ -2,16 +2,12 @@
 
 from fastapi import APIRouter, Depends
 
-from pinward.dependencies import ResourcesDependency
+from pinward.dependencies import ResourcesDependency, limit_lookups
 from pinward.geocoding.schemas import ReverseGeocodeResponse
 from pinward.geocoding.service import find_nearest_address
-from pinward.rate_limits.dependencies import limit_by_address
-from pinward.rate_limits.limiter import RateLimit
 from pinward.schemas import Point
 
-GEOCODE_LIMIT = RateLimit("geocode", "600/minute", fails_open=True)
-
-router = APIRouter(tags=["geocoding"], dependencies=[Depends(limit_by_address(GEOCODE_LIMIT))])
+router = APIRouter(tags=["geocoding"], dependencies=[Depends(limit_lookups)])
 
 
 @router.post("/geocode/reverse")

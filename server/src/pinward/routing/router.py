@@ -2,16 +2,12 @@
 
 from fastapi import APIRouter, Depends
 
-from pinward.dependencies import ResourcesDependency, RoutingPoolDependency
+from pinward.dependencies import ResourcesDependency, RoutingPoolDependency, limit_lookups
 from pinward.errors import describe_errors
-from pinward.rate_limits.dependencies import limit_by_address
-from pinward.rate_limits.limiter import RateLimit
 from pinward.routing.schemas import RouteRequest, RouteResponse
 from pinward.routing.service import plan_route
 
-ROUTE_LIMIT = RateLimit("route", "600/minute", fails_open=True)
-
-router = APIRouter(tags=["routing"], dependencies=[Depends(limit_by_address(ROUTE_LIMIT))])
+router = APIRouter(tags=["routing"], dependencies=[Depends(limit_lookups)])
 
 
 @router.post(
