@@ -51,6 +51,10 @@ const MARKER_IMAGES: Record<ColorSchemeName, MarkerImages> = {
   },
 };
 
+export function getClusterImageCount(pinCount: number): ClusterImageCount {
+  return CLUSTER_IMAGE_COUNTS.findLast((count) => count <= pinCount) ?? CLUSTER_IMAGE_COUNTS[0];
+}
+
 export function getMarkerImage(
   marker: MapMarker,
   colorScheme: ColorSchemeName,
@@ -60,7 +64,7 @@ export function getMarkerImage(
     case 'pin':
       return images[marker.pinType];
     case 'cluster':
-      return images[CLUSTER_IMAGE_COUNTS.findLast((count) => count <= marker.pinCount) ?? 2];
+      return images[getClusterImageCount(marker.pinCount)];
     case 'stop':
       return images.stop;
   }

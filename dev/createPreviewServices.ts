@@ -1,0 +1,68 @@
+import { AxiosError } from 'axios';
+
+import { type ApiClient, createApiClient } from '@/services/api/createApiClient';
+import { createHttpRoutingService } from '@/services/routing/createHttpRoutingService';
+import type { RoutingService } from '@/services/routing/RoutingService';
+import type { Services } from '@/services/Services';
+import { createNativeStorageService } from '@/services/storage/createNativeStorageService';
+import { createHttpSyncService } from '@/services/sync/createHttpSyncService';
+
+import { createBrowserSecureStorageService } from './browser/createBrowserSecureStorageService';
+import type { SettingsStore } from './createSettingsStore';
+import type { FakeRoutingService } from './fakes/createFakeRoutingService';
+import type { FakeServices } from './fakes/createFakeServices';
+import { createBrowserMapView } from './map/createBrowserMapView';
+
+function connectFakes({ connectivity, location }: FakeServices, settings: SettingsStore): void {
+  const { access, fix, isOnline } = settings.getState();
+  location.state.setState({ access, fix });
+  connectivity.setOnline(isOnline);
+  location.state.subscribe(({ access, fix }) => settings.setState({ access, fix }));
+  connectivity.state.subscribe(({ isOnline }) => settings.setState({ isOnline }));
+}
+
+function createSwitchableClient(apiUrl: string, settings: SettingsStore): ApiClient {
+  const client = createApiClient(apiUrl);
+  client.instance.interceptors.request.use((request) => {
+    if (settings.getState().isOnline) return request;
+    throw new AxiosError('The preview is set to offline', AxiosError.ERR_NETWORK);
+  });
+  return client;
+}
+
+function createSwitchableRouting(
+  serverRouting: RoutingService,
+  fakeRouting: FakeRoutingService,
+  settings: SettingsStore,
+): RoutingService {
+  function selectRouting(): RoutingService {
+    const { routing } = settings.getState();
+    if (routing === 'server') return serverRouting;
+    fakeRouting.setMode(routing);
+    return fakeRouting;
+  }
+
+  return {
+    getRoute: (...parameters) => selectRouting().getRoute(...parameters),
+    reverseGeocode: (...parameters) => selectRouting().reverseGeocode(...parameters),
+    getDepartures: (...parameters) => selectRouting().getDepartures(...parameters),
+  };
+}
+
+/** The real server and storage, with fakes in place of the phone's hardware and other apps. */
+export function createPreviewServices(
+  apiUrl: string,
+  fakes: FakeServices,
+  settings: SettingsStore,
+): Services {
+  connectFakes(fakes, settings);
+  const client = createSwitchableClient(apiUrl, settings);
+  return {
+    ...fakes,
+    MapView: createBrowserMapView(`${apiUrl}/dev/map.geojson`, fakes.location),
+    routing: createSwitchableRouting(createHttpRoutingService(client), fakes.routing, settings),
+    secureStorage: createBrowserSecureStorageService(),
+    storage: createNativeStorageService(),
+    sync: createHttpSyncService(client),
+  };
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import type { SettingsStore } from '../createSettingsStore';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { LocationSection } from './LocationSection';
+import { NetworkSection } from './NetworkSection';
+import { OutputSections } from './OutputSections';
+import { PhoneSection } from './PhoneSection';
+
+type PanelProps = { apiUrl: string; fakes: FakeServices; settings: SettingsStore };
+
+export function Panel({ apiUrl, fakes, settings }: PanelProps): ReactElement {
+  return (
+    <>
+      <PhoneSection lifecycle={fakes.lifecycle} settings={settings} />
+      <LocationSection lifecycle={fakes.lifecycle} location={fakes.location} />
+      <NetworkSection connectivity={fakes.connectivity} settings={settings} />
+      <OutputSections linking={fakes.linking} share={fakes.share} />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { type PhoneOptions, test } from './fixtures';
+import type { Phone } from './Phone';
+
+/** Ordered so that each step changes either the size or the theme, not both. */
+const VARIANTS = [
+  { size: '390x844', theme: 'light' },
+  { size: '320x568', theme: 'light' },
+  { size: '320x568', theme: 'dark' },
+  { size: '390x844', theme: 'dark' },
+] as const;
+
+/** Layout, safe area and sheet position each follow a resize in a later frame. */
+const LAYOUT_DELAY_MS = 400;
+
+/** Writes screenshots/<name>.<theme>.<size>.png, and all four side by side as <name>.png. */
+export async function captureScene(phone: Phone, name: string) {
+  const images: Buffer[] = [];
+  for (const { size, theme } of VARIANTS) {
+    await phone.page.emulateMedia({ colorScheme: theme });
+    await phone.selectOption('Screen size', size);
+    await phone.page.waitForTimeout(LAYOUT_DELAY_MS);
+    await phone.waitForMaps();
+    images.push(
+      await phone.screen.screenshot({ path: `screenshots/${name}.${theme}.${size}.png` }),
+    );
+  }
+  await phone.page.emulateMedia({ colorScheme: 'light' });
+
+  const overview = await phone.page.context().newPage();
+  const tags = images.map(
+    (image) => `<img srcset="data:image/png;base64,${image.toString('base64')} 2x">`,
+  );
+  await overview.setContent(
+    `<main style="display: inline-flex; align-items: start; gap: 16px; padding: 16px; background: gray">${tags.join('')}</main>`,
+  );
+  await overview.getByRole('main').screenshot({ path: `screenshots/${name}.png`, scale: 'css' });
+  await overview.close();
+}
+
+/** Opens the app with `options`, runs `arrange` and captures the result. */
+export function defineScene(
+  name: string,
+  options: PhoneOptions,
+  arrange?: (phone: Phone) => Promise<unknown>,
+) {
+  test(name, async ({ openPhone }) => {
+    const phone = await openPhone(options);
+    await arrange?.(phone);
+    await captureScene(phone, name);
+  });
+}
