@@ -25,7 +25,12 @@ type Options = {
 };
 
 /** The route is loading while both `route` and `failure` are null. */
-export type RouteState = RouteResult & { isFetching: boolean; refresh: () => void };
+export type RouteState = RouteResult & {
+  /** Stale for a reason other than a failed refresh. */
+  isExpired: boolean;
+  isFetching: boolean;
+  refresh: () => void;
+};
 
 /**
  * Returns a cached route on the first render. While the screen is visible, it requests the route
@@ -61,6 +66,7 @@ export function useCachedRoute(
 
   return {
     ...buildRouteResult(data ?? null, failure, position, nowMs),
+    isExpired,
     isFetching,
     refresh: () => void refetch(),
   };

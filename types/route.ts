@@ -1,4 +1,5 @@
-import type { RouteResponse } from '@/services/api/generated';
+import type { ColorName } from '@/constants/theme';
+import type { RouteOption, RouteResponse } from '@/services/api/generated';
 
 import type { Point } from './geo';
 import type { TravelMode } from './travel';
@@ -55,3 +56,8 @@ export type RouteSelection = {
 
 /** `savedSeconds` is null when the followed route is closed. */
 export type Detour = { option: RouteOption; savedSeconds: number | null };
+
+export type TransitStop = { id: string; name: string };
+
+/** A traffic or punctuality status, in words and in colour. */
+export type StatusText = { text: string; color: ColorName };

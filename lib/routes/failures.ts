@@ -12,6 +12,18 @@ const FAILURE_MESSAGES: Record<RouteFailure, string> = {
   no_location: "Your location isn't available",
 };
 
+const FAILURE_ADVICE: Record<RouteFailure, string> = {
+  offline: 'The compass works without a signal.',
+  timeout: 'Your connection may be slow. The compass works without one.',
+  unavailable: 'Your maps app and the compass still work.',
+  refused: 'Try again in a moment.',
+  outside_coverage: 'Your maps app may know the way.',
+  no_route: 'Try another travel mode.',
+  no_transit_data: 'You can walk or drive there instead.',
+  no_transit_route: 'Try another time, or walk or drive there.',
+  no_location: 'Pinward needs your position to plan a route.',
+};
+
 const DEFINITIVE_FAILURES: readonly RouteFailure[] = [
   'outside_coverage',
   'no_route',
@@ -21,6 +33,10 @@ const DEFINITIVE_FAILURES: readonly RouteFailure[] = [
 
 export function describeRouteFailure(failure: RouteFailure): string {
   return FAILURE_MESSAGES[failure];
+}
+
+export function describeFailureAdvice(failure: RouteFailure): string {
+  return FAILURE_ADVICE[failure];
 }
 
 /** Whether the server answered that no route exists, which supersedes a cached route. */

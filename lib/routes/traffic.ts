@@ -1,4 +1,4 @@
-import type { CongestedStretch, RouteOption } from '@/types/route';
+import type { CongestedStretch, RouteOption, StatusText } from '@/types/route';
 
 import { formatDuration } from '../format/duration';
 
@@ -24,4 +24,10 @@ export function getStepCongestion(
     )
     .map(({ level }) => level);
   return levels.includes('heavy') ? 'heavy' : (levels[0] ?? null);
+}
+
+export function describeTraffic(option: RouteOption): StatusText {
+  if (!option.traffic) return { text: 'no live traffic data', color: 'textSecondary' };
+  const delay = formatTrafficDelay(option);
+  return delay ? { text: delay, color: 'error' } : { text: 'live, no delays', color: 'success' };
 }

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import type { Departure } from '@/types/route';
+import type { Departure, StatusText } from '@/types/route';
 
 import { formatDuration } from '../format/duration';
 import { MINUTE_MS, SECOND_MS } from '../time';
@@ -31,17 +31,23 @@ export function getCountdownMinutes(departure: Departure, nowMs: number): number
   return minutes <= MAX_COUNTDOWN_MINUTES ? minutes : null;
 }
 
-/** Null without realtime data. */
-export function getDelaySeconds({ expectedAt, scheduledAt }: Departure): number | null {
-  return expectedAt ? (Date.parse(expectedAt) - Date.parse(scheduledAt)) / SECOND_MS : null;
-}
-
-export function describeDelay(delaySeconds: number): {
-  text: string;
-  color: 'success' | 'warning';
-} {
+export function describeDelay(delaySeconds: number): StatusText {
   const magnitudeSeconds = Math.abs(delaySeconds);
   if (magnitudeSeconds < ON_TIME_TOLERANCE_SECONDS) return { text: 'on time', color: 'success' };
   const direction = delaySeconds > 0 ? 'late' : 'early';
   return { text: `${formatDuration(magnitudeSeconds)} ${direction}`, color: 'warning' };
+}
+
+/** A prediction from a stale response is no longer called live. */
+export function describeDepartureStatus(
+  { expectedAt, scheduledAt, isCancelled }: Departure,
+  isStale: boolean,
+): StatusText {
+  if (isCancelled) return { text: 'Cancelled', color: 'error' };
+  if (!expectedAt) return { text: 'Scheduled', color: 'textSecondary' };
+  if (isStale) return { text: 'Estimated', color: 'textSecondary' };
+  const { text, color } = describeDelay(
+    (Date.parse(expectedAt) - Date.parse(scheduledAt)) / SECOND_MS,
+  );
+  return { text: `Live · ${text}`, color };
 }

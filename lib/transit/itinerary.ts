@@ -4,7 +4,7 @@ import type { LegMode, RouteOption, TransitLeg } from '@/types/route';
 
 import { formatCount } from '../text';
 import { SECOND_MS } from '../time';
-import { formatStopClockTime, formatStopTime } from './time';
+import { formatStopClockTime, formatStopDay, formatStopTime } from './time';
 
 const LEG_MODE_LABELS: Record<LegMode, string> = {
   walk: 'Walk',
@@ -47,16 +47,26 @@ export function describeLeg(leg: TransitLeg): string {
   return `${describeLine(leg)} to ${leg.toStop || 'your destination'}`;
 }
 
-/** "Leave 09:43 · arrive 10:17 · 1 change". The arrival names its day if it is a later one. */
-export function describeItinerary(option: RouteOption, nowMs: number): string {
+/** The arrival names its day only if that is not the departure's. Null for a drive or walk route. */
+export function formatItineraryTimes(
+  option: RouteOption,
+  nowMs: number,
+): { departure: string; arrival: string } | null {
   const times = getItineraryTimes(option);
-  if (!times) return '';
+  if (!times) return null;
   const { departAt, arriveAt } = times;
-  const isSameDay = departAt.slice(0, 10) === arriveAt.slice(0, 10);
+  const isSameDay = formatStopDay(departAt, nowMs) === formatStopDay(arriveAt, nowMs);
+  return {
+    departure: formatStopTime(departAt, nowMs),
+    arrival: isSameDay ? formatStopClockTime(arriveAt) : formatStopTime(arriveAt, nowMs),
+  };
+}
+
+/** "Leave 09:43 · arrive 10:17 · 1 change". */
+export function describeItinerary(option: RouteOption, nowMs: number): string {
+  const times = formatItineraryTimes(option, nowMs);
+  if (!times) return '';
   const changeCount = selectRides(option).length - 1;
-  return [
-    `Leave ${formatStopTime(departAt, nowMs)}`,
-    `arrive ${isSameDay ? formatStopClockTime(arriveAt) : formatStopTime(arriveAt, nowMs)}`,
-    changeCount > 0 ? formatCount(changeCount, 'change') : 'direct',
-  ].join(' · ');
+  const changes = changeCount > 0 ? formatCount(changeCount, 'change') : 'direct';
+  return `Leave ${times.departure} · arrive ${times.arrival} · ${changes}`;
 }

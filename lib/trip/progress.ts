@@ -66,3 +66,7 @@ export function getTripProgress(
   const remainingSeconds = Math.round((Date.parse(times.arriveAt) - nowMs) / SECOND_MS);
   return { stepIndex, metersToManeuver: null, remainingSeconds };
 }
+
+export function isOffRoute(option: RouteOption, position: Point): boolean {
+  return option.steps.length > 0 && getStreetProgress(option, position) === null;
+}

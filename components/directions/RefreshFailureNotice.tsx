@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLocationAccessAction } from '@/hooks/useLocationAccessAction';
+import { useTheme } from '@/hooks/useTheme';
+import { describeRouteFailure } from '@/lib/routes/failures';
+import type { RouteFailure } from '@/types/route';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { FadeView } from '../ui/FadeView';
+import { Icon } from '../ui/Icon';
+import { FAILURE_ICONS } from './routeIcons';
+
+type Props = {
+  failure: RouteFailure;
+  isRetrying: boolean;
+  onRetry: () => void;
+  onOpenCompass: () => void;
+};
+
+/** The compact form of a failure, shown beside a cached route or an active trip. */
+export function RefreshFailureNotice({
+  failure,
+  isRetrying,
+  onRetry,
+  onOpenCompass,
+}: Props): ReactElement {
+  const { tw } = useTheme();
+  const accessAction = useLocationAccessAction();
+  const retryAction = { label: 'Try again', onPress: onRetry, isBusy: isRetrying };
+  const message = describeRouteFailure(failure);
+  useAnnouncement(message);
+
+  return (
+    <FadeView style={tw`gap-2 rounded-card bg-surfaceInset p-2`}>
+      <View style={tw`flex-row items-center gap-2 px-1`}>
+        <Icon name={FAILURE_ICONS[failure]} size={20} />
+        <AppText variant="control" style={tw`flex-1`}>
+          {message}
+        </AppText>
+      </View>
+      <View style={tw`flex-row flex-wrap gap-2`}>
+        <Button
+          isCompact
+          variant="secondary"
+          style={tw`grow`}
+          {...(failure === 'no_location' && accessAction ? accessAction : retryAction)}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          label="Use the compass"
+          onPress={onOpenCompass}
+          style={tw`grow`}
+        />
+      </View>
+    </FadeView>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsScreenVisible } from '@/hooks/useEnvironment';
+import { useNow } from '@/hooks/useNow';
+import { useStores } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
+import { MINUTE_MS } from '@/lib/time';
+import { isArrivalRecent } from '@/lib/trip/timeout';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { FadeView } from '../ui/FadeView';
+import { IconButton } from '../ui/IconButton';
+import { IconTile } from '../ui/IconTile';
+
+/** Renders nothing unless a trip has recently ended at its destination. */
+export function ArrivalCard({ onSaveParking }: { onSaveParking: () => void }): ReactElement | null {
+  const { tw } = useTheme();
+  const { trip: tripStore } = useStores();
+  const nowMs = useNow(MINUTE_MS);
+  const arrival = useStore(tripStore, ({ arrival }) =>
+    arrival && isArrivalRecent(arrival, nowMs) ? arrival : null,
+  );
+  useAnnouncement(
+    useIsScreenVisible() && arrival ? `You've arrived at ${arrival.destination.name}` : null,
+  );
+  if (!arrival) return null;
+
+  function handleSaveParking(): void {
+    tripStore.dismissArrival();
+    onSaveParking();
+  }
+
+  return (
+    <FadeView>
+      <Card isFloating style={tw`gap-2 p-2`}>
+        <View style={tw`flex-row items-center gap-3`}>
+          <IconTile icon="flag-checkered" color="success" />
+          <View accessible style={tw`flex-1`}>
+            <AppText variant="rowTitle">You've arrived</AppText>
+            <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+              {arrival.destination.name}
+            </AppText>
+          </View>
+          <IconButton icon="close" label="Dismiss arrival" onPress={tripStore.dismissArrival} />
+        </View>
+        {arrival.mode === 'drive' && (
+          <Button isCompact icon="car" label="Save where you parked" onPress={handleSaveParking} />
+        )}
+      </Card>
+    </FadeView>
+  );
+}
