@@ -1,13 +1,18 @@
 import { useEffect } from 'react';
 
 import { useAddressBackfill } from '@/hooks/pins/useAddresses';
+import { useAutomaticSync } from '@/hooks/sync/useAutomaticSync';
 import { useStores } from '@/hooks/useStores';
 import { watchTrip } from '@/stores/trip/watchTrip';
+
+import { useRootNavigation } from './navigation/useRootNavigation';
 
 /** Runs the work that belongs to no screen. Mounted after storage and navigation are ready. */
 export function AppEffects(): null {
   const stores = useStores();
+  const navigation = useRootNavigation();
   useAddressBackfill();
+  useAutomaticSync(() => navigation.navigate('Devices', undefined, { pop: true }));
   useEffect(() => watchTrip(stores.trip, stores.location), [stores]);
   return null;
 }

@@ -11,13 +11,17 @@ import type { LifecycleService } from './lifecycle/LifecycleService';
 import type { LinkingService } from './linking/LinkingService';
 import type { LocationService } from './location/LocationService';
 import type { RoutingService } from './routing/RoutingService';
+import type { SecureStorageService } from './secureStorage/SecureStorageService';
 import type { ShareService } from './share/ShareService';
 import type { StorageService } from './storage/StorageService';
+import type { SyncService } from './sync/SyncService';
 
 /** All of the app's I/O. An entry point builds it and passes it to `<App>`. */
 export type Services = {
   accessibility: AccessibilityService;
   backgroundLocation: BackgroundLocationService;
+  secureStorage: SecureStorageService;
+  sync: SyncService;
   connectivity: ConnectivityService;
   device: DeviceService;
   haptics: HapticsService;

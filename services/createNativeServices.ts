@@ -9,9 +9,11 @@ import { createNativeLinkingService } from './linking/createNativeLinkingService
 import { createNativeLocationService } from './location/createNativeLocationService';
 import { getNativeMapView } from './map/NativeMapView';
 import { createHttpRoutingService } from './routing/createHttpRoutingService';
+import { createNativeSecureStorageService } from './secureStorage/createNativeSecureStorageService';
 import type { Services } from './Services';
 import { createNativeShareService } from './share/createNativeShareService';
 import { createNativeStorageService } from './storage/createNativeStorageService';
+import { createHttpSyncService } from './sync/createHttpSyncService';
 
 type Config = { apiUrl: string; storeUrl: string | null };
 
@@ -20,6 +22,8 @@ export function createNativeServices({ apiUrl, storeUrl }: Config): Services {
   return {
     accessibility: createNativeAccessibilityService(),
     backgroundLocation: createNativeBackgroundLocationService(),
+    secureStorage: createNativeSecureStorageService(),
+    sync: createHttpSyncService(apiClient),
     connectivity: createNativeConnectivityService(),
     device: createNativeDeviceService(),
     haptics: createNativeHapticsService(),

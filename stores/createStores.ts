@@ -12,6 +12,7 @@ import { createToastStore, type ToastStore } from './createToastStore';
 import { type AddressLookup, createAddressLookup } from './pins/createAddressLookup';
 import { createPinStore, type PinStore } from './pins/createPinStore';
 import { createRouteCache, type RouteCache } from './routes/createRouteCache';
+import { createSyncStore, type SyncStore } from './sync/createSyncStore';
 import { createTripStore, type TripStore } from './trip/createTripStore';
 
 export type Stores = {
@@ -25,6 +26,7 @@ export type Stores = {
   queryClient: QueryClient;
   quickNav: QuickNavStore;
   routes: RouteCache;
+  sync: SyncStore;
   toasts: ToastStore;
   trip: TripStore;
 };
@@ -52,6 +54,7 @@ export function createStores(services: Services): Stores {
     queryClient,
     quickNav,
     routes: createRouteCache(services, queryClient, location, environment),
+    sync: createSyncStore({ services, environment, pins, profile, queryClient, quickNav }),
     toasts: createToastStore(),
     trip: createTripStore(services),
   };
@@ -65,6 +68,7 @@ export async function loadStores(stores: Stores): Promise<void> {
     stores.profile.load(),
     stores.quickNav.load(),
     stores.routes.load(),
+    stores.sync.load(),
     stores.trip.load(),
     stores.location.refreshAccess(),
   ]);

@@ -5,6 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Destination } from '@/types/destination';
 import type { PinDraft } from '@/types/pin';
 import type { QuickNavSlot } from '@/types/quickNav';
+import type { CodeKind } from '@/types/sync';
 import type { TravelMode } from '@/types/travel';
 
 export type TabParams = {
@@ -25,7 +26,7 @@ export type StackParams = {
   QuickNavSlot: { slot: QuickNavSlot };
   Devices: undefined;
   AddDevice: undefined;
-  JoinDevice: { code?: string } | undefined;
+  JoinDevice: { code?: string; kind?: CodeKind } | undefined;
   RecoveryCode: undefined;
   Watch: undefined;
   ImportExport: undefined;

@@ -7,6 +7,7 @@ import { PinGoFooter } from '@/components/pins/PinGoFooter';
 import { PinHeading } from '@/components/pins/PinHeading';
 import { PinMetadataCard } from '@/components/pins/PinMetadataCard';
 import { PinMiniMap } from '@/components/pins/PinMiniMap';
+import { ConflictOffer } from '@/components/sync/ConflictOffer';
 import { IconButton } from '@/components/ui/IconButton';
 import { TileButton } from '@/components/ui/TileButton';
 import { usePinAddressLookup } from '@/hooks/pins/useAddresses';
@@ -62,6 +63,7 @@ export function PinDetailScreen({ navigation, route }: ScreenProps<'PinDetail'>)
       />
       <ScrollView contentContainerStyle={tw`gap-3 p-4`}>
         <PinHeading pin={pin} />
+        <ConflictOffer pin={pin} />
         <View style={tw`flex-row flex-wrap gap-1.5`}>
           <TileButton
             icon="compass"

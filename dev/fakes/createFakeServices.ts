@@ -10,8 +10,10 @@ import { createFakeLifecycleService } from './createFakeLifecycleService';
 import { createFakeLinkingService } from './createFakeLinkingService';
 import { createFakeLocationService } from './createFakeLocationService';
 import { createFakeRoutingService } from './createFakeRoutingService';
+import { createFakeSecureStorageService } from './createFakeSecureStorageService';
 import { createFakeShareService } from './createFakeShareService';
 import { createFakeStorageService } from './createFakeStorageService';
+import { createFakeSyncService } from './createFakeSyncService';
 
 /** `Services` with each fake's controls. */
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -24,6 +26,8 @@ export function createFakeServices(
   return {
     accessibility: createFakeAccessibilityService(),
     backgroundLocation: createFakeBackgroundLocationService(),
+    secureStorage: createFakeSecureStorageService(),
+    sync: createFakeSyncService(),
     connectivity: createFakeConnectivityService(),
     device: createFakeDeviceService(osName),
     haptics: createFakeHapticsService(),
