@@ -10,6 +10,8 @@ const LINE_WIDTH = 6;
 const CASING_WIDTH = 10;
 const DOTTED_WIDTH = 4;
 
+export const SELECTED_LINE_ID = 'route';
+
 export function getOptionLineId(optionIndex: number): string {
   return `option-${optionIndex}`;
 }
@@ -32,7 +34,7 @@ function buildStreetLines(option: RouteOption, isStale: boolean, colors: ThemeCo
   const color = isStale ? colors.textSecondary : colors.primary;
   const stretches = isStale ? [] : (option.traffic?.stretches ?? []);
   return [
-    ...addCasing({ id: 'route', points, color, width: LINE_WIDTH }, colors),
+    ...addCasing({ id: SELECTED_LINE_ID, points, color, width: LINE_WIDTH }, colors),
     ...stretches.map(({ startIndex, endIndex, level }) => ({
       id: `${level}-traffic-${startIndex}`,
       points: points.slice(startIndex, endIndex + 1),
