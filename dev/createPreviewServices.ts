@@ -12,6 +12,7 @@ import type { SettingsStore } from './createSettingsStore';
 import type { FakeRoutingService } from './fakes/createFakeRoutingService';
 import type { FakeServices } from './fakes/createFakeServices';
 import { createBrowserMapView } from './map/createBrowserMapView';
+import { recordShownRoute } from './map/recordShownRoute';
 
 function connectFakes({ connectivity, location }: FakeServices, settings: SettingsStore): void {
   const { access, fix, isOnline } = settings.getState();
@@ -59,7 +60,7 @@ export function createPreviewServices(
   const client = createSwitchableClient(apiUrl, settings);
   return {
     ...fakes,
-    MapView: createBrowserMapView(`${apiUrl}/dev/map.geojson`, fakes.location),
+    MapView: recordShownRoute(createBrowserMapView(`${apiUrl}/dev/map.geojson`, fakes.location)),
     routing: createSwitchableRouting(createHttpRoutingService(client), fakes.routing, settings),
     secureStorage: createBrowserSecureStorageService(),
     storage: createNativeStorageService(),

@@ -6,6 +6,7 @@ import { LocationSection } from './LocationSection';
 import { NetworkSection } from './NetworkSection';
 import { OutputSections } from './OutputSections';
 import { PhoneSection } from './PhoneSection';
+import { TrafficSection } from './TrafficSection';
 
 type PanelProps = { apiUrl: string; fakes: FakeServices; settings: SettingsStore };
 
@@ -15,6 +16,7 @@ export function Panel({ apiUrl, fakes, settings }: PanelProps): ReactElement {
       <PhoneSection lifecycle={fakes.lifecycle} settings={settings} />
       <LocationSection lifecycle={fakes.lifecycle} location={fakes.location} />
       <NetworkSection connectivity={fakes.connectivity} settings={settings} />
+      <TrafficSection apiUrl={apiUrl} lifecycle={fakes.lifecycle} />
       <OutputSections linking={fakes.linking} share={fakes.share} />
     </>
   );
