@@ -26,6 +26,11 @@ function MeasuredMapView({ size, ...props }: MapViewProps & { size: MapSize }): 
   const [initialRegion] = useState(() => toRegion(getCameraBounds(props.camera, size, insets)));
   const isMotionReduced = useReducedMotion();
 
+  function reportViewport(region: Region): void {
+    // iOS reports an empty region while the view is detached.
+    if (region.longitudeDelta !== 0) props.onViewportChange?.(toViewport(region, size, insets));
+  }
+
   const handleGesture = useMapCamera(props, isReady ? size : null, (bounds, isAnimated) => {
     const durationMs = isAnimated && !isMotionReduced && !isStatic ? CAMERA_ANIMATION_MS : 0;
     const region = toRegion(bounds);
@@ -36,11 +41,6 @@ function MeasuredMapView({ size, ...props }: MapViewProps & { size: MapSize }): 
   const handleMarkerPress = useLatestCallback((id: string) => props.onMarkerPress?.(id));
   const handleMarkerDragEnd = useLatestCallback((point: Point) => props.onMarkerDragEnd?.(point));
   const handleLinePress = useLatestCallback((id: string) => props.onLinePress?.(id));
-
-  function reportViewport(region: Region): void {
-    // iOS reports an empty region while the view is detached.
-    if (region.longitudeDelta !== 0) props.onViewportChange?.(toViewport(region, size, insets));
-  }
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     // Presses on markers and lines bubble up to the map as "marker-press" and "polyline-press".
