@@ -16,7 +16,8 @@ MAX_STOP_DISTANCE_METERS = 1500
 MAX_FEWER_CHANGES_LAG_SECONDS = 30 * 60
 """How much later than the earliest arrival an itinerary with fewer changes may arrive."""
 MAX_WALKING_LAG_SECONDS = 60 * 60
-"""How much later than a direct walk an itinerary may arrive."""
+MAX_WALKING_SHARE = 2 / 3
+"""An itinerary that is slower than a direct walk may include this share of its walking."""
 
 
 @dataclass(frozen=True, eq=False)
@@ -111,10 +112,12 @@ class ItineraryPlanner:
         return timely_journeys[:1] + timely_journeys[1:][-1:]
 
     def _is_better_than_walking(self, itinerary: Itinerary, requested_time: int) -> bool:
-        """Return whether the itinerary saves walking and does not arrive much later."""
-        break_even_seconds = max(
-            itinerary.access.seconds + itinerary.egress.seconds,
-            itinerary.arrival_time - requested_time - MAX_WALKING_LAG_SECONDS,
+        """Return whether it beats a direct walk, or saves walking and is not far behind."""
+        total_seconds = itinerary.arrival_time - requested_time
+        walk_seconds = itinerary.access.seconds + itinerary.egress.seconds
+        break_even_seconds = min(
+            total_seconds,
+            max(walk_seconds / MAX_WALKING_SHARE, total_seconds - MAX_WALKING_LAG_SECONDS),
         )
         if self._straight_meters / WALK_METERS_PER_SECOND > break_even_seconds:
             return True

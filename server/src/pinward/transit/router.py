@@ -1,13 +1,13 @@
 """GET /stops/{stop_id}/departures."""
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
-from pinward.dependencies import ResourcesDependency, RoutingPoolDependency
+from pinward.dependencies import ResourcesDependency, RoutingPoolDependency, limit_lookups
 from pinward.errors import describe_errors
 from pinward.transit.schemas import StopDepartures
 from pinward.transit.service import find_departures
 
-router = APIRouter(tags=["transit"])
+router = APIRouter(tags=["transit"], dependencies=[Depends(limit_lookups)])
 
 
 @router.get("/stops/{stop_id}/departures", responses=describe_errors("stop_not_found"))
