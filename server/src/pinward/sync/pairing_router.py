@@ -18,7 +18,7 @@ from pinward.sync.schemas import (
 )
 
 # Only this limit keeps a 40-bit pairing code from being guessed, so it fails closed.
-CODE_ATTEMPT_LIMIT = RateLimit("code_attempts", "10 per 5 minutes", fails_open=False)
+CODE_ATTEMPT_LIMIT = RateLimit("code_attempts", "10/minute", fails_open=False)
 
 router = APIRouter(responses=describe_errors("unauthorized"))
 

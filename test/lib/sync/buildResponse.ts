@@ -1,0 +1,12 @@
+import type { SyncResponse } from '@/types/sync';
+
+export function buildResponse(fields: Partial<SyncResponse> = {}): SyncResponse {
+  return {
+    pins: [],
+    quickNav: [],
+    rejectedPins: [],
+    collectionEtag: 'etag',
+    isFullSnapshot: false,
+    ...fields,
+  };
+}
