@@ -1,27 +1,43 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useLocationAccess } from '@/hooks/useLocation';
+import { useMeetMeHere } from '@/hooks/useMeetMeHere';
 import { useTheme } from '@/hooks/useTheme';
 import { canLocate } from '@/lib/locationAccess';
 
+import { QuickNavBar, type QuickNavBarProps } from '../quickNav/QuickNavBar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 
-type Props = { onPinHere: () => void };
+type Props = QuickNavBarProps & { onPinHere: () => void };
 
-export function MapPanel({ onPinHere }: Props): ReactElement {
+export function MapPanel({ onPinHere, ...quickNavProps }: Props): ReactElement {
   const { tw } = useTheme();
   const isDisabled = !canLocate(useLocationAccess());
+  const isNarrow = useIsNarrowLayout(380);
+  const hasLargeText = useIsNarrowLayout(320);
+  const { isLocating, sharePosition } = useMeetMeHere();
   return (
     <Card isFloating>
-      <View style={tw`flex-row flex-wrap gap-2 p-2`}>
+      <QuickNavBar {...quickNavProps} />
+      <View style={tw`flex-row gap-2 p-2`}>
         <Button
-          icon="map-marker-plus"
+          icon={hasLargeText ? undefined : 'map-marker-plus'}
           label="Pin here"
           isDisabled={isDisabled}
           onPress={onPinHere}
-          style={tw`grow`}
+          style={tw`flex-1 px-1`}
+        />
+        <Button
+          variant="secondary"
+          icon={isNarrow ? undefined : 'export-variant'}
+          label="Meet Me Here"
+          isDisabled={isDisabled}
+          isBusy={isLocating}
+          onPress={sharePosition}
+          style={tw`flex-1 px-1`}
         />
       </View>
     </Card>

@@ -1,0 +1,69 @@
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+import { useSavePin } from '@/hooks/pins/useSavePin';
+import { useAcquirePosition } from '@/hooks/useAcquirePosition';
+import { useDefaultMode } from '@/hooks/useDefaultMode';
+import { useQuickActionItems } from '@/hooks/useQuickActionItems';
+import { useServices } from '@/hooks/useServices';
+import { useStores } from '@/hooks/useStores';
+import { buildPinEdit } from '@/lib/pins/form';
+import { isLivePin, toDestination } from '@/lib/pins/records';
+import { PIN_HERE_ACTION_ID, VIEW_PINS_ACTION_ID } from '@/lib/quickActions';
+
+import { useRootNavigation } from '../navigation/useRootNavigation';
+
+/** Publishes the app icon's quick actions, and performs each invocation once. */
+export function useQuickActions(): void {
+  const { quickActions } = useServices();
+  const { location, pins, toasts } = useStores();
+  const navigation = useRootNavigation();
+  const [defaultMode] = useDefaultMode();
+  const acquirePosition = useAcquirePosition();
+  const savePin = useSavePin();
+  useQuickActionItems();
+
+  async function saveCurrentPosition(): Promise<void> {
+    // The invocation can precede the foreground event, which would refresh the access.
+    await location.refreshAccess();
+    const position = await acquirePosition();
+    if (!position) return;
+    const edit = buildPinEdit({ type: 'other', name: '', note: '' }, position.fix, null);
+    const { id: pinId } = await savePin(edit, null);
+    toasts.showToast({
+      message: 'Pin saved here',
+      detail: position.warning,
+      tone: 'success',
+      actions: [
+        { label: 'Undo', onPress: () => pins.deletePins([pinId]).catch(toasts.showWriteError) },
+        { label: 'Edit', onPress: () => navigation.navigate('EditPin', { pinId }) },
+      ],
+    });
+  }
+
+  function openPinList(): void {
+    navigation.navigate('Tabs', { screen: 'Pins' }, { pop: true });
+  }
+
+  function openDirections(pinId: string): void {
+    const pin = pins.getState().records.get(pinId);
+    if (isLivePin(pin)) {
+      navigation.navigate('Directions', { destination: toDestination(pin), mode: defaultMode });
+    } else {
+      openPinList();
+      toasts.showToast({
+        message: 'That pin has been deleted.',
+        tone: 'info',
+        placement: 'bottom',
+      });
+    }
+  }
+
+  const performAction = useLatestCallback((actionId: string) => {
+    if (actionId === PIN_HERE_ACTION_ID) saveCurrentPosition().catch(toasts.showWriteError);
+    else if (actionId === VIEW_PINS_ACTION_ID) openPinList();
+    else openDirections(actionId);
+  });
+
+  useEffect(() => quickActions.watchInvocations(performAction), [performAction, quickActions]);
+}
