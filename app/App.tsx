@@ -9,6 +9,7 @@ import type { Services } from '@/services/Services';
 import { createStores } from '@/stores/createStores';
 
 import { AppLoader } from './AppLoader';
+import { CrashBoundary } from './CrashBoundary';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ThemeProvider } from './ThemeProvider';
 
@@ -21,9 +22,11 @@ export function App({ services }: { services: Services }): ReactElement {
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <ThemeProvider>
-                <AppLoader>
-                  <AppNavigation />
-                </AppLoader>
+                <CrashBoundary>
+                  <AppLoader>
+                    <AppNavigation />
+                  </AppLoader>
+                </CrashBoundary>
               </ThemeProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

@@ -5,14 +5,17 @@ import { useAutomaticSync } from '@/hooks/sync/useAutomaticSync';
 import { useStores } from '@/hooks/useStores';
 import { watchTrip } from '@/stores/trip/watchTrip';
 
+import { useQuickActions } from './effects/useQuickActions';
 import { useRootNavigation } from './navigation/useRootNavigation';
 
-/** Runs the work that belongs to no screen. Mounted after storage and navigation are ready. */
+/** Runs the work that belongs to no screen. Mounted after loading and onboarding. */
 export function AppEffects(): null {
   const stores = useStores();
   const navigation = useRootNavigation();
   useAddressBackfill();
   useAutomaticSync(() => navigation.navigate('Devices', undefined, { pop: true }));
+  useQuickActions();
+  useEffect(() => stores.feedback.startDelivery(), [stores]);
   useEffect(() => watchTrip(stores.trip, stores.location), [stores]);
   return null;
 }

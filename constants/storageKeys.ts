@@ -12,5 +12,6 @@ export const STORAGE_KEYS = {
   trip: 'pinward.trip',
   sync: 'pinward.sync',
   feedback: 'pinward.feedback',
+  crashReports: 'pinward.crashReports',
   parkedCar: 'pinward.parkedCar',
 } as const;

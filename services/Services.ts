@@ -6,15 +6,19 @@ import type { AccessibilityService } from './accessibility/AccessibilityService'
 import type { BackgroundLocationService } from './backgroundLocation/BackgroundLocationService';
 import type { ConnectivityService } from './connectivity/ConnectivityService';
 import type { DeviceService } from './device/DeviceService';
+import type { FeedbackService } from './feedback/FeedbackService';
 import type { HapticsService } from './haptics/HapticsService';
 import type { LifecycleService } from './lifecycle/LifecycleService';
 import type { LinkingService } from './linking/LinkingService';
 import type { LocationService } from './location/LocationService';
+import type { QuickActionsService } from './quickActions/QuickActionsService';
 import type { RoutingService } from './routing/RoutingService';
+import type { ScreenshotService } from './screenshots/ScreenshotService';
 import type { SecureStorageService } from './secureStorage/SecureStorageService';
 import type { ShareService } from './share/ShareService';
 import type { StorageService } from './storage/StorageService';
 import type { SyncService } from './sync/SyncService';
+import type { UncaughtErrorService } from './uncaughtErrors/UncaughtErrorService';
 
 /** All of the app's I/O. An entry point builds it and passes it to `<App>`. */
 export type Services = {
@@ -22,6 +26,10 @@ export type Services = {
   backgroundLocation: BackgroundLocationService;
   secureStorage: SecureStorageService;
   sync: SyncService;
+  feedback: FeedbackService;
+  screenshots: ScreenshotService;
+  quickActions: QuickActionsService;
+  uncaughtErrors: UncaughtErrorService;
   connectivity: ConnectivityService;
   device: DeviceService;
   haptics: HapticsService;

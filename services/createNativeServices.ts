@@ -3,17 +3,21 @@ import { createApiClient } from './api/createApiClient';
 import { createNativeBackgroundLocationService } from './backgroundLocation/createNativeBackgroundLocationService';
 import { createNativeConnectivityService } from './connectivity/createNativeConnectivityService';
 import { createNativeDeviceService } from './device/createNativeDeviceService';
+import { createHttpFeedbackService } from './feedback/createHttpFeedbackService';
 import { createNativeHapticsService } from './haptics/createNativeHapticsService';
 import { createNativeLifecycleService } from './lifecycle/createNativeLifecycleService';
 import { createNativeLinkingService } from './linking/createNativeLinkingService';
 import { createNativeLocationService } from './location/createNativeLocationService';
 import { getNativeMapView } from './map/NativeMapView';
+import { createNativeQuickActionsService } from './quickActions/createNativeQuickActionsService';
 import { createHttpRoutingService } from './routing/createHttpRoutingService';
+import { createNativeScreenshotService } from './screenshots/createNativeScreenshotService';
 import { createNativeSecureStorageService } from './secureStorage/createNativeSecureStorageService';
 import type { Services } from './Services';
 import { createNativeShareService } from './share/createNativeShareService';
 import { createNativeStorageService } from './storage/createNativeStorageService';
 import { createHttpSyncService } from './sync/createHttpSyncService';
+import { createNativeUncaughtErrorService } from './uncaughtErrors/createNativeUncaughtErrorService';
 
 type Config = { apiUrl: string; storeUrl: string | null };
 
@@ -24,6 +28,10 @@ export function createNativeServices({ apiUrl, storeUrl }: Config): Services {
     backgroundLocation: createNativeBackgroundLocationService(),
     secureStorage: createNativeSecureStorageService(),
     sync: createHttpSyncService(apiClient),
+    feedback: createHttpFeedbackService(apiClient),
+    screenshots: createNativeScreenshotService(),
+    quickActions: createNativeQuickActionsService(),
+    uncaughtErrors: createNativeUncaughtErrorService(),
     connectivity: createNativeConnectivityService(),
     device: createNativeDeviceService(),
     haptics: createNativeHapticsService(),

@@ -9,6 +9,8 @@ import { createPreferencesStore, type PreferencesStore } from './createPreferenc
 import { createProfileStore, type ProfileStore } from './createProfileStore';
 import { createQuickNavStore, type QuickNavStore } from './createQuickNavStore';
 import { createToastStore, type ToastStore } from './createToastStore';
+import { type CrashReportStore, createCrashReportStore } from './feedback/createCrashReportStore';
+import { createFeedbackStore, type FeedbackStore } from './feedback/createFeedbackStore';
 import { type AddressLookup, createAddressLookup } from './pins/createAddressLookup';
 import { createPinStore, type PinStore } from './pins/createPinStore';
 import { createRouteCache, type RouteCache } from './routes/createRouteCache';
@@ -27,6 +29,8 @@ export type Stores = {
   quickNav: QuickNavStore;
   routes: RouteCache;
   sync: SyncStore;
+  feedback: FeedbackStore;
+  crashReports: CrashReportStore;
   toasts: ToastStore;
   trip: TripStore;
 };
@@ -55,6 +59,8 @@ export function createStores(services: Services): Stores {
     quickNav,
     routes: createRouteCache(services, queryClient, location, environment),
     sync: createSyncStore({ services, environment, pins, profile, queryClient, quickNav }),
+    feedback: createFeedbackStore(services, profile, environment),
+    crashReports: createCrashReportStore(services, environment),
     toasts: createToastStore(),
     trip: createTripStore(services),
   };
@@ -69,6 +75,7 @@ export async function loadStores(stores: Stores): Promise<void> {
     stores.quickNav.load(),
     stores.routes.load(),
     stores.sync.load(),
+    stores.feedback.load(),
     stores.trip.load(),
     stores.location.refreshAccess(),
   ]);

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { useOnboardingStep } from '@/hooks/useOnboardingStep';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppEffects } from '../AppEffects';
@@ -11,6 +12,7 @@ import { StackNavigator } from './StackNavigator';
 
 export function AppNavigation(): ReactElement {
   const { colors, colorScheme } = useTheme();
+  const isOnboarded = useOnboardingStep() === 'complete';
   const [isReady, setIsReady] = useState(false);
   const navigationTheme = {
     ...DefaultTheme,
@@ -24,7 +26,7 @@ export function AppNavigation(): ReactElement {
       </SheetHost>
       <ToastHost />
       <DialogHost />
-      {isReady ? <AppEffects /> : null}
+      {isReady && isOnboarded ? <AppEffects /> : null}
     </NavigationContainer>
   );
 }

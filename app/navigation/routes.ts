@@ -31,7 +31,8 @@ export type StackParams = {
   Watch: undefined;
   ImportExport: undefined;
   TutorialReplay: undefined;
-  Feedback: undefined;
+  Feedback: { failedMessageId: string } | undefined;
+  FeedbackList: undefined;
   Battery: undefined;
   Privacy: undefined;
   About: undefined;

@@ -8,6 +8,7 @@ import { MapTools } from '@/components/map/MapTools';
 import { PinMap } from '@/components/map/PinMap';
 import { DamagedDataBanner } from '@/components/pins/DamagedDataBanner';
 import { SavePinSheet } from '@/components/pins/SavePinSheet';
+import { MapTripPanel } from '@/components/trip/MapTripPanel';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import { TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useFollowingCamera } from '@/hooks/useFollowingCamera';
@@ -32,7 +33,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
   const windowHeight = useWindowDimensions().height;
   const access = useLocationAccess();
   const { camera, isFollowing, setFixedCamera } = useFollowingCamera();
-  const [topHeight, onTopLayout] = useMeasuredHeight();
+  const [bannerHeight, onBannerLayout] = useMeasuredHeight();
   const [panelHeight, onPanelLayout] = useMeasuredHeight();
   const [sheetHeight, setSheetHeight] = useState(0);
   const [draftMarker, setDraftMarker] = useState<MapMarker | null>(null);
@@ -42,9 +43,10 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
   );
   useLocationUpdates();
 
+  const topInset = safeArea.top + bannerHeight;
   // The sheet also covers the tab bar, which is below the map.
   const sheetOverlap =
-    Math.min(sheetHeight, windowHeight - topHeight - MIN_VISIBLE_MAP_HEIGHT) -
+    Math.min(sheetHeight, windowHeight - topInset - MIN_VISIBLE_MAP_HEIGHT) -
     (TAB_BAR_HEIGHT + safeArea.bottom);
   const setDraft = (nextDraft?: PinDraft): void => navigation.setParams({ draft: nextDraft });
   const openPin = (pinId: string): void => navigation.navigate('PinDetail', { pinId });
@@ -69,7 +71,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
     <View style={tw`flex-1`}>
       <PinMap
         camera={draftCamera ?? camera}
-        insets={{ top: topHeight, bottom: draft ? Math.max(sheetOverlap, 0) : panelHeight }}
+        insets={{ top: topInset, bottom: draft ? Math.max(sheetOverlap, 0) : panelHeight }}
         draftMarker={draftMarker}
         onCameraChange={setFixedCamera}
         onPinPress={openPin}
@@ -81,16 +83,24 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
         onCameraChange={setFixedCamera}
       />
       <PassThroughView
-        onLayout={onTopLayout}
-        style={[tw`absolute inset-x-3 top-0`, { paddingTop: safeArea.top + 12 }]}
+        onLayout={onBannerLayout}
+        style={[tw`absolute inset-x-3 pt-3`, { top: safeArea.top }]}
       >
         <View style={tw.style('gap-2', draft && 'hidden')}>
           <DamagedDataBanner />
           <LocationBanner isFloating />
+          <MapTripPanel
+            onOpen={(target) => navigation.navigate('Directions', target)}
+            onSaveParking={() => setDraft({ type: 'car' })}
+          />
         </View>
       </PassThroughView>
       <View onLayout={onPanelLayout} style={tw`absolute inset-x-3 bottom-0 pb-3`}>
-        <MapPanel onPinHere={() => setDraft({})} />
+        <MapPanel
+          onPinHere={() => setDraft({})}
+          onSetSlot={(slot) => navigation.navigate('QuickNavSlot', { slot })}
+          onGo={(destination, mode) => navigation.navigate('Directions', { destination, mode })}
+        />
       </View>
       {draft ? (
         <SavePinSheet

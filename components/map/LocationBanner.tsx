@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { useLocationAccess } from '@/hooks/useLocation';
+import { useLocationAccessAction } from '@/hooks/useLocationAccessAction';
 import { useServices } from '@/hooks/useServices';
-import { useStores } from '@/hooks/useStores';
 
 import { Banner } from '../ui/Banner';
 
 /** Explains a missing or approximate position, and offers the step that fixes it. */
 export function LocationBanner({ isFloating }: { isFloating?: boolean }): ReactElement | null {
   const { linking } = useServices();
-  const { location } = useStores();
+  const accessAction = useLocationAccessAction();
   const access = useLocationAccess();
 
-  if (access === 'precise') return null;
   if (access === 'approximate') {
     return (
       <Banner
@@ -26,11 +25,7 @@ export function LocationBanner({ isFloating }: { isFloating?: boolean }): ReactE
     );
   }
 
-  const actions = {
-    undetermined: { label: 'Allow', onPress: location.requestAccess },
-    denied: { label: 'Open settings', onPress: linking.openAppSettings },
-    disabled: { label: 'Open settings', onPress: linking.openLocationSettings },
-  };
+  if (!accessAction) return null;
   return (
     <Banner
       isFloating={isFloating}
@@ -38,7 +33,7 @@ export function LocationBanner({ isFloating }: { isFloating?: boolean }): ReactE
       iconColor="error"
       title={access === 'disabled' ? "Your phone's location is off" : 'Location is off'}
       message="Turn it on to save pins and see travel times."
-      action={actions[access]}
+      action={accessAction}
     />
   );
 }

@@ -9,6 +9,7 @@ import { createContext, type ReactElement, type ReactNode, useContext, useEffect
 import { BackHandler, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import { useSheetAppearance } from '@/hooks/useSheetAppearance';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -27,6 +28,7 @@ type Props = {
   isBackdropDimmed?: boolean;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
+  maxHeight?: number;
   onContentHeightChange?: (height: number) => void;
   children: ReactNode;
 };
@@ -35,11 +37,7 @@ type Props = {
 const FooterContext = createContext<ReactNode>(null);
 
 function SheetFooter(props: BottomSheetFooterProps): ReactElement {
-  return (
-    <BottomSheetFooter {...props}>
-      <ScreenFooter>{useContext(FooterContext)}</ScreenFooter>
-    </BottomSheetFooter>
-  );
+  return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
 }
 
 function SheetOverlay({
@@ -48,12 +46,14 @@ function SheetOverlay({
   canDragToClose = true,
   isBackdropDimmed = true,
   footer,
+  maxHeight,
   onContentHeightChange,
   children,
 }: Props): ReactElement {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const appearance = useSheetAppearance();
+  const [footerHeight, onFooterLayout] = useMeasuredHeight();
   const setSheetCount = useContext(SheetCountContext);
 
   useEffect(() => {
@@ -70,20 +70,26 @@ function SheetOverlay({
   }, [onClose]);
 
   return (
-    <FooterContext value={footer}>
+    <FooterContext
+      value={
+        <View onLayout={onFooterLayout}>
+          <ScreenFooter>{footer}</ScreenFooter>
+        </View>
+      }
+    >
       <FadeView aria-hidden style={tw.style('absolute inset-0', isBackdropDimmed && 'bg-scrim/45')}>
         <Pressable focusable={false} onPress={onClose} style={tw`flex-1`} />
       </FadeView>
       <BottomSheet
         {...appearance}
         topInset={insets.top + 8}
+        maxDynamicContentSize={maxHeight}
         enablePanDownToClose={canDragToClose}
         keyboardBlurBehavior="restore"
         footerComponent={footer ? SheetFooter : undefined}
         onClose={onClose}
       >
         <BottomSheetScrollView
-          enableFooterMarginAdjustment={Boolean(footer)}
           keyboardShouldPersistTaps="handled"
           onContentSizeChange={(_width: number, height: number) => onContentHeightChange?.(height)}
         >
@@ -93,7 +99,12 @@ function SheetOverlay({
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <View style={[tw`gap-4 px-4`, { paddingBottom: 16 + (footer ? 0 : insets.bottom) }]}>
+          <View
+            style={[
+              tw`gap-4 px-4`,
+              { paddingBottom: 16 + (footer ? footerHeight : insets.bottom) },
+            ]}
+          >
             {children}
           </View>
         </BottomSheetScrollView>

@@ -5,15 +5,19 @@ import { createFakeAccessibilityService } from './createFakeAccessibilityService
 import { createFakeBackgroundLocationService } from './createFakeBackgroundLocationService';
 import { createFakeConnectivityService } from './createFakeConnectivityService';
 import { createFakeDeviceService } from './createFakeDeviceService';
+import { createFakeFeedbackService } from './createFakeFeedbackService';
 import { createFakeHapticsService } from './createFakeHapticsService';
 import { createFakeLifecycleService } from './createFakeLifecycleService';
 import { createFakeLinkingService } from './createFakeLinkingService';
 import { createFakeLocationService } from './createFakeLocationService';
+import { createFakeQuickActionsService } from './createFakeQuickActionsService';
 import { createFakeRoutingService } from './createFakeRoutingService';
+import { createFakeScreenshotService } from './createFakeScreenshotService';
 import { createFakeSecureStorageService } from './createFakeSecureStorageService';
 import { createFakeShareService } from './createFakeShareService';
 import { createFakeStorageService } from './createFakeStorageService';
 import { createFakeSyncService } from './createFakeSyncService';
+import { createFakeUncaughtErrorService } from './createFakeUncaughtErrorService';
 
 /** `Services` with each fake's controls. */
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -28,6 +32,10 @@ export function createFakeServices(
     backgroundLocation: createFakeBackgroundLocationService(),
     secureStorage: createFakeSecureStorageService(),
     sync: createFakeSyncService(),
+    feedback: createFakeFeedbackService(),
+    screenshots: createFakeScreenshotService(),
+    quickActions: createFakeQuickActionsService(),
+    uncaughtErrors: createFakeUncaughtErrorService(),
     connectivity: createFakeConnectivityService(),
     device: createFakeDeviceService(osName),
     haptics: createFakeHapticsService(),
