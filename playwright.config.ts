@@ -6,6 +6,7 @@ import {
   APP_URL,
   findChromium,
   IS_REUSING_DEV,
+  SCREENSHOT_SCALE,
   SERVER_ENVIRONMENT,
 } from './test/e2e/support/environment';
 
@@ -16,7 +17,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'test/screenshots',
       testMatch: '*.ts',
-      use: { deviceScaleFactor: 2 },
+      use: { deviceScaleFactor: SCREENSHOT_SCALE },
     },
   ],
   globalSetup: './test/e2e/support/buildBundle.ts',

@@ -4,8 +4,13 @@ import type { SettingsStore } from '../createSettingsStore';
 
 /** Applies the screen and text size, and fills in what react-native-web lacks. */
 export function emulatePhone(settings: SettingsStore): void {
-  // @gorhom/bottom-sheet calls this when one of its inputs loses focus.
+  // @gorhom/bottom-sheet calls these when one of its inputs gains or loses the focus.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  Object.assign(HTMLElement.prototype, {
+    getNativeScrollRef(this: HTMLElement) {
+      return this;
+    },
+  });
 
   function applyFontScale(): void {
     const fontScale = parseInt(settings.getState().textSize, 10) / 100;

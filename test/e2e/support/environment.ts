@@ -9,6 +9,9 @@ export const IS_REUSING_DEV = process.env.E2E_REUSE_DEV === '1';
 export const API_URL = `http://127.0.0.1:${IS_REUSING_DEV ? 8000 : API_PORT}`;
 export const APP_URL = `http://localhost:${IS_REUSING_DEV ? 8081 : APP_PORT}`;
 
+/** Pixels per dp in screenshots. Software WebGL makes 2 several times as slow. */
+export const SCREENSHOT_SCALE = Number(process.env.SCREENSHOT_SCALE ?? 1);
+
 function replaceUrlPath(url: string, pathname: string) {
   return Object.assign(new URL(url), { pathname }).href;
 }

@@ -1,3 +1,4 @@
+import { SCREENSHOT_SCALE } from './environment';
 import { type PhoneOptions, test } from './fixtures';
 import type { Phone } from './Phone';
 
@@ -28,7 +29,8 @@ export async function captureScene(phone: Phone, name: string) {
 
   const overview = await phone.page.context().newPage();
   const tags = images.map(
-    (image) => `<img srcset="data:image/png;base64,${image.toString('base64')} 2x">`,
+    (image) =>
+      `<img srcset="data:image/png;base64,${image.toString('base64')} ${SCREENSHOT_SCALE}x">`,
   );
   await overview.setContent(
     `<main style="display: inline-flex; align-items: start; gap: 16px; padding: 16px; background: gray">${tags.join('')}</main>`,
