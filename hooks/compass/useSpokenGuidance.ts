@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+import { SECOND_MS } from '@/lib/time';
+
+import { useAnnouncement } from '../useAnnouncement';
+import { useIsScreenReaderEnabled, useIsScreenVisible } from '../useEnvironment';
+
+// Each announcement interrupts the previous one, and the text can change many times a second.
+const ANNOUNCEMENT_INTERVAL_MS = 5 * SECOND_MS;
+
+/** Announces changes of `text` to a screen reader, at most once per interval. */
+export function useSpokenGuidance(text: string): void {
+  const isVisible = useIsScreenVisible();
+  const isSpeaking = useIsScreenReaderEnabled() && isVisible;
+  const [sampledText, setSampledText] = useState(text);
+  const sampleText = useLatestCallback(() => setSampledText(text));
+
+  useEffect(() => {
+    if (!isSpeaking) return;
+    const timer = setInterval(sampleText, ANNOUNCEMENT_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isSpeaking, sampleText]);
+
+  useAnnouncement(sampledText);
+}
