@@ -1,22 +1,25 @@
 import { type ReactElement, useCallback } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 
+import { PastedPlaceOffer } from '@/components/links/PastedPlaceOffer';
 import { EmptyPinList } from '@/components/pins/EmptyPinList';
 import { PinFilterBar } from '@/components/pins/PinFilterBar';
 import { PinList } from '@/components/pins/PinList';
 import { PinSortButton } from '@/components/pins/PinSortButton';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
+import { SearchField } from '@/components/ui/SearchField';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { usePinList } from '@/hooks/pins/usePinList';
 import { useDefaultMode } from '@/hooks/useDefaultMode';
 import { useLocationUpdates } from '@/hooks/useLocation';
 import { useTheme } from '@/hooks/useTheme';
+import { parsePastedPlace } from '@/lib/links/pastedPlace';
 import { formatListCount } from '@/lib/pins/labels';
 import { selectPinMode, toDestination } from '@/lib/pins/records';
 import { clearFilter } from '@/lib/pins/search';
-import type { Pin } from '@/types/pin';
+import type { Pin, PinDraft } from '@/types/pin';
 
 import type { TabScreenProps } from '../navigation/routes';
 
@@ -24,6 +27,7 @@ export function PinsScreen({ navigation }: TabScreenProps<'Pins'>): ReactElement
   const { tw } = useTheme();
   const { allPins, visiblePins, filter, setFilter } = usePinList();
   const [defaultMode] = useDefaultMode();
+  const hasPins = allPins.length > 0;
   useLocationUpdates();
 
   const openPin = useCallback(
@@ -39,37 +43,58 @@ export function PinsScreen({ navigation }: TabScreenProps<'Pins'>): ReactElement
     [defaultMode, navigation],
   );
 
-  if (allPins.length === 0) {
-    return (
-      <>
-        <TabHeader title="Pins" subtitle="Nothing saved" />
-        <EmptyPinList
-          onOpenMap={() => navigation.navigate('Map')}
-          onImport={() => navigation.navigate('ImportExport')}
-        />
-      </>
+  function savePastedPlace(draft: PinDraft): void {
+    setFilter({ ...filter, query: '' });
+    navigation.navigate('Map', { draft });
+  }
+
+  function renderResults(): ReactElement {
+    if (visiblePins.length > 0) {
+      return <PinList pins={visiblePins} filter={filter} onOpen={openPin} onGo={openDirections} />;
+    }
+    const pastedPlace = parsePastedPlace(filter.query);
+    if (pastedPlace) return <PastedPlaceOffer {...pastedPlace} onSave={savePastedPlace} />;
+    return hasPins ? (
+      <StateMessage
+        illustration={<IconTile icon="magnify-close" size={48} />}
+        title="No pins match"
+        message="Try another word or fewer types."
+      >
+        <Button label="Clear filters" onPress={() => setFilter(clearFilter(allPins, filter))} />
+      </StateMessage>
+    ) : (
+      <EmptyPinList
+        onOpenMap={() => navigation.navigate('Map')}
+        onImport={() => navigation.navigate('ImportExport')}
+      />
     );
   }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
-      <TabHeader
-        title="Pins"
-        subtitle={formatListCount(visiblePins.length, allPins.length)}
-        accessory={<PinSortButton />}
-      />
-      <PinFilterBar filter={filter} onChange={setFilter} />
-      {visiblePins.length > 0 ? (
-        <PinList pins={visiblePins} filter={filter} onOpen={openPin} onGo={openDirections} />
+      {hasPins ? (
+        <>
+          <TabHeader
+            title="Pins"
+            subtitle={formatListCount(visiblePins.length, allPins.length)}
+            accessory={<PinSortButton />}
+          />
+          <PinFilterBar filter={filter} onChange={setFilter} />
+        </>
       ) : (
-        <StateMessage
-          illustration={<IconTile icon="magnify-close" size={48} />}
-          title="No pins match"
-          message="Try another word or fewer types."
-        >
-          <Button label="Clear filters" onPress={() => setFilter(clearFilter(allPins, filter))} />
-        </StateMessage>
+        <>
+          <TabHeader title="Pins" subtitle="Nothing saved" />
+          <View style={tw`px-4`}>
+            <SearchField
+              label="Map link or coordinates"
+              placeholder="Paste a map link or coordinates"
+              value={filter.query}
+              onChange={(query) => setFilter({ ...filter, query })}
+            />
+          </View>
+        </>
       )}
+      {renderResults()}
     </KeyboardAvoidingView>
   );
 }
