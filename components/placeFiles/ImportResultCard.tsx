@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useStores } from '@/hooks/useStores';
+import { useTheme } from '@/hooks/useTheme';
+import { formatCount } from '@/lib/text';
+
+import { Button } from '../ui/Button';
+import { TitledCard } from './TitledCard';
+
+type Props = { pinCount: number; onViewPins: () => void };
+
+export function ImportResultCard({ pinCount, onViewPins }: Props): ReactElement {
+  const { tw } = useTheme();
+  const { dialog, placeImport, toasts } = useStores();
+  const title = `Imported ${formatCount(pinCount, 'place')}`;
+  const { mutate: undoImport, isPending } = useMutation({
+    mutationFn: placeImport.undoImport,
+    onSuccess: () => toasts.showToast({ message: 'Import undone', tone: 'success' }),
+    onError: toasts.showWriteError,
+  });
+  useAnnouncement(title);
+
+  async function requestUndo(): Promise<void> {
+    const editedCount = placeImport.countEditedPins();
+    const canUndo =
+      editedCount === 0 ||
+      (await dialog.requestConfirmation({
+        title: 'Undo the import?',
+        message: `This also deletes ${formatCount(editedCount, 'imported pin')} that you have edited.`,
+        confirmLabel: 'Delete imported pins',
+        isDestructive: true,
+      }));
+    if (canUndo) undoImport();
+  }
+
+  return (
+    <TitledCard
+      icon="check-bold"
+      title={title}
+      message="You can undo this here until you import again or close Pinward."
+    >
+      <View style={tw`flex-row flex-wrap gap-2`}>
+        <Button label="View pins" onPress={onViewPins} style={tw`grow`} />
+        <Button
+          variant="secondary"
+          label="Undo import"
+          isBusy={isPending}
+          onPress={requestUndo}
+          style={tw`grow`}
+        />
+      </View>
+    </TitledCard>
+  );
+}
