@@ -1,12 +1,15 @@
 import { AxiosError } from 'axios';
 
 import { type ApiClient, createApiClient } from '@/services/api/createApiClient';
+import { createHttpFeedbackService } from '@/services/feedback/createHttpFeedbackService';
 import { createHttpRoutingService } from '@/services/routing/createHttpRoutingService';
 import type { RoutingService } from '@/services/routing/RoutingService';
 import type { Services } from '@/services/Services';
 import { createNativeStorageService } from '@/services/storage/createNativeStorageService';
 import { createHttpSyncService } from '@/services/sync/createHttpSyncService';
 
+import { createBrowserFilesService } from './browser/createBrowserFilesService';
+import { createBrowserScreenshotService } from './browser/createBrowserScreenshotService';
 import { createBrowserSecureStorageService } from './browser/createBrowserSecureStorageService';
 import type { SettingsStore } from './createSettingsStore';
 import type { FakeRoutingService } from './fakes/createFakeRoutingService';
@@ -60,8 +63,11 @@ export function createPreviewServices(
   const client = createSwitchableClient(apiUrl, settings);
   return {
     ...fakes,
+    feedback: createHttpFeedbackService(client),
+    files: createBrowserFilesService(),
     MapView: recordShownRoute(createBrowserMapView(`${apiUrl}/dev/map.geojson`, fakes.location)),
     routing: createSwitchableRouting(createHttpRoutingService(client), fakes.routing, settings),
+    screenshots: createBrowserScreenshotService(),
     secureStorage: createBrowserSecureStorageService(),
     storage: createNativeStorageService(),
     sync: createHttpSyncService(client),

@@ -6,6 +6,7 @@ import { LocationSection } from './LocationSection';
 import { NetworkSection } from './NetworkSection';
 import { OutputSections } from './OutputSections';
 import { PhoneSection } from './PhoneSection';
+import { QuickActionsSection } from './QuickActionsSection';
 import { TrafficSection } from './TrafficSection';
 
 type PanelProps = { apiUrl: string; fakes: FakeServices; settings: SettingsStore };
@@ -17,6 +18,7 @@ export function Panel({ apiUrl, fakes, settings }: PanelProps): ReactElement {
       <LocationSection lifecycle={fakes.lifecycle} location={fakes.location} />
       <NetworkSection connectivity={fakes.connectivity} settings={settings} />
       <TrafficSection apiUrl={apiUrl} lifecycle={fakes.lifecycle} />
+      <QuickActionsSection quickActions={fakes.quickActions} />
       <OutputSections linking={fakes.linking} share={fakes.share} />
     </>
   );
