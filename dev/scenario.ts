@@ -30,6 +30,8 @@ export type Scenario = Partial<DeviceSettings> & {
   /** Added to the stored pins. `maximum` fills the store up to its limit. */
   pins?: 'sample' | 'maximum' | readonly ScenarioPin[];
   preferences?: Partial<Preferences>;
+  /** The quick action that launches the app. */
+  quickActionId?: string;
 };
 
 export function encodeScenario(scenario: Scenario): string {

@@ -12,7 +12,7 @@ import { seedStorage } from './samples/seedStorage';
 import { consumeScenario } from './scenario';
 
 export async function startPreview(apiUrl: string): Promise<void> {
-  const { isFreshInstall, isOnboarded, pins, preferences, ...overrides } = consumeScenario();
+  const { isFreshInstall, isOnboarded, pins, preferences, quickActionId, ...overrides } = consumeScenario();
   const settings = createSettingsStore();
   if (isFreshInstall) localStorage.clear();
   settings.setState(overrides);
@@ -21,6 +21,7 @@ export async function startPreview(apiUrl: string): Promise<void> {
   const fakes = createFakeServices();
   const services = createPreviewServices(apiUrl, fakes, settings);
   await seedStorage(services, { isOnboarded, pins, preferences });
+  if (quickActionId) fakes.quickActions.invokeAction(quickActionId);
   registerRootComponent(() => <App services={services} />);
 
   const panelElement = window.parent.document.createElement('div');
