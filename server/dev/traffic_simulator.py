@@ -9,6 +9,7 @@ from datetime import datetime, timedelta
 from itertools import accumulate, pairwise, starmap
 from typing import Any, Literal
 
+from celery import Celery
 from fastapi import APIRouter
 
 from pinward.errors import ApiError
@@ -35,7 +36,7 @@ CONGESTED_RANGE = (0.3, 0.7)
 CLOSED_RANGE = (0.48, 0.52)
 CONGESTED_TRAVEL_SECONDS = 540
 MAX_CONGESTED_SPEED_KPH = 8
-APPLY_TIMEOUT_SECONDS = 20
+REFRESH_TIMEOUT_SECONDS = 120
 
 
 class Scenario(ApiModel):
@@ -63,13 +64,7 @@ class TrafficSimulator:
             self._line = decode_current_route(scenario.geometry or "")
         self._condition = scenario.condition
         self._register_sources()
-        changed_at = self._resources.clock()
-        self._celery_app.send_task("traffic.refresh", kwargs={"is_forced": True})
-        deadline = time.monotonic() + APPLY_TIMEOUT_SECONDS
-        while not self._has_polled_since(changed_at):
-            if time.monotonic() > deadline:
-                raise ApiError("service_unavailable", "The worker did not read the traffic feeds")
-            time.sleep(0.05)
+        refresh_in_worker(self._resources, self._celery_app)
 
     def get_feed(self, name: FeedName) -> GeoJson:
         features = []
@@ -86,13 +81,20 @@ class TrafficSimulator:
                 source = TrafficSource(endpoint=endpoint, format=feed_format, interval_seconds=0)
                 open_source_store(region).save_source(name, source)
 
-    def _has_polled_since(self, moment: datetime) -> bool:
-        regions = self._resources.regions.list_regions()
-        statuses = [load_status(region, name) for region in regions for name in FORMAT_BY_FEED]
-        return all(
-            status.polled_at and status.polled_at >= moment and not status.error
-            for status in statuses
-        )
+
+def refresh_in_worker(resources: Resources, celery_app: Celery) -> None:
+    """Make the worker poll every traffic source, and wait until it has."""
+    requested_at = resources.clock()
+    celery_app.send_task("traffic.refresh", kwargs={"is_forced": True})
+    deadline = time.monotonic() + REFRESH_TIMEOUT_SECONDS
+    for region in resources.regions.list_regions():
+        for name in open_source_store(region).list_names():
+            while (
+                not (polled_at := load_status(region, name).polled_at) or polled_at < requested_at
+            ):
+                if time.monotonic() > deadline:
+                    raise ApiError("service_unavailable", f"The worker did not poll {name!r}")
+                time.sleep(0.01)
 
 
 def build_feature(line: list[LatLon], properties: GeoJson) -> GeoJson:
