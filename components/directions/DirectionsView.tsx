@@ -68,7 +68,7 @@ export function DirectionsView({
       />
       <PassThroughView
         onLayout={layout.onTopLayout}
-        style={[tw`absolute inset-x-3 top-0 gap-2`, { paddingTop: safeArea.top + 12 }]}
+        style={[tw`absolute inset-x-3 gap-2 pt-3`, { top: safeArea.top }]}
       >
         <DestinationHeader destination={destination} onBack={onBack} />
         {directions.detour ? (

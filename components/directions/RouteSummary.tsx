@@ -30,6 +30,7 @@ function Estimate({
 }): ReactElement {
   const { mode, route, isStale, nowMs } = directions;
   const { selected, isClosed } = selection;
+  const { tw } = useTheme();
   const [unitSystem] = usePreference('unitSystem');
 
   if (isClosed) {
@@ -61,6 +62,7 @@ function Estimate({
         aria-label={expandUnits(status ? `${summary}, ${status.text}` : summary)}
         variant="secondary"
         color="textSecondary"
+        style={tw`-mt-1`}
       >
         {status ? `${summary} · ` : summary}
         {status ? (

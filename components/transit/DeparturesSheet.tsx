@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useDepartures } from '@/hooks/directions/useDepartures';
 import { useTheme } from '@/hooks/useTheme';
@@ -12,15 +12,18 @@ import { Banner } from '../ui/Banner';
 import { Sheet } from '../ui/Sheet';
 import { DepartureRow } from './DepartureRow';
 
+const MAX_HEIGHT_RATIO = 0.65;
+
 type Props = { stop: TransitStop; onClose: () => void };
 
 export function DeparturesSheet({ stop, onClose }: Props): ReactElement {
   const { tw } = useTheme();
   const { departures, failure, isStale, fetchedAtMs, nowMs, refresh } = useDepartures(stop.id);
+  const maxHeight = Math.round(useWindowDimensions().height * MAX_HEIGHT_RATIO);
   const age = departures ? `Times ${formatAsOf(fetchedAtMs, nowMs)}` : undefined;
 
   return (
-    <Sheet title="Next departures" onClose={onClose}>
+    <Sheet title="Next departures" maxHeight={maxHeight} onClose={onClose}>
       <AppText role="heading" variant="heading" style={tw`-mt-2 text-[26px] leading-8`}>
         {stop.name}
       </AppText>

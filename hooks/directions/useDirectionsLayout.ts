@@ -8,8 +8,9 @@ import type { Directions } from './useDirections';
 
 export const SHEET_HANDLE_HEIGHT = 20;
 const MIN_MAP_HEIGHT = 72;
+const PREFERRED_MAP_HEIGHT = 200;
 /** The collapsed sheet's share of the window while it lists steps or legs. */
-const SHEET_HEIGHT_RATIOS = { drive: 0.46, transit: 0.6, walk: 0.46 };
+const SHEET_HEIGHT_RATIOS = { drive: 0.46, transit: 0.55, walk: 0.46 };
 
 type DirectionsLayout = {
   /** `bottom` is the height of the collapsed sheet. */
@@ -22,14 +23,18 @@ type DirectionsLayout = {
 export function useDirectionsLayout({ mode, selection, failure }: Directions): DirectionsLayout {
   const safeArea = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const [top, onTopLayout] = useMeasuredHeight();
+  const [topHeight, onTopLayout] = useMeasuredHeight();
   const [overviewHeight, onOverviewLayout] = useMeasuredHeight();
 
-  const hasList = selection !== null || failure === null;
-  const preferredHeight = Math.max(
-    SHEET_HANDLE_HEIGHT + overviewHeight + safeArea.bottom,
-    hasList ? Math.round(windowHeight * SHEET_HEIGHT_RATIOS[mode]) : 0,
+  const top = safeArea.top + topHeight;
+  const availableHeight = windowHeight - top;
+  const heightWithoutList = SHEET_HANDLE_HEIGHT + overviewHeight + safeArea.bottom;
+  const heightWithList = Math.min(
+    Math.round(windowHeight * SHEET_HEIGHT_RATIOS[mode]),
+    availableHeight - PREFERRED_MAP_HEIGHT,
   );
-  const bottom = Math.min(preferredHeight, windowHeight - top - MIN_MAP_HEIGHT);
+  const hasList = selection !== null || failure === null;
+  const preferredHeight = hasList ? Math.max(heightWithoutList, heightWithList) : heightWithoutList;
+  const bottom = Math.min(preferredHeight, availableHeight - MIN_MAP_HEIGHT);
   return { mapInsets: { top, bottom }, onTopLayout, onOverviewLayout };
 }

@@ -45,9 +45,11 @@ export function resolveSelection(
       return { options, selected: followedOption, isClosed: true };
     }
   }
+  // Routes along unnamed paths can have the same instructions, so the geometry decides first.
+  const matches = options.filter((option) => isSameOption(option, followedOption));
   const selected =
-    options.find((option) => option === followedOption) ??
-    options.find((option) => isSameOption(option, followedOption)) ??
+    matches.find(({ geometry }) => geometry === followedOption.geometry) ??
+    matches[0] ??
     options.find((option) => continuesOption(option, followedOption)) ??
     response;
   return { options, selected, isClosed: false };

@@ -65,6 +65,7 @@ defineScene(
     await openDirections(phone, 'Senate Square', 'Drive');
     await expect(app.getByRole('group', { name: 'Steps' })).toBeVisible();
     await app.getByRole('button', { name: 'Start' }).click();
+    await app.getByRole('button', { name: 'Continue' }).click();
     await captureScene(phone, 'trip-directions');
     await app.getByRole('button', { name: 'Back' }).click();
     await app.getByRole('tab', { name: 'Map' }).click();

@@ -1,0 +1,32 @@
+import { openDirections } from './support/directions';
+import { API_URL } from './support/environment';
+import { expect, test } from './support/fixtures';
+
+test.afterEach(async ({ request }) => {
+  await request.post(`${API_URL}/dev/traffic`, { data: { condition: 'clear' } });
+});
+
+test('congestion from a feed raises the ETA and offers a detour', async ({ openPhone }) => {
+  const phone = await openPhone({ pins: [{ name: 'Our flat', lat: 60.17535, lon: 24.9505 }] });
+  const { app } = phone;
+  const steps = app.getByRole('group', { name: 'Steps' });
+  const readEtaMinutes = async () =>
+    parseInt(await app.getByLabel(/^\d+ minutes?$/).innerText(), 10);
+  await openDirections(phone, 'Our flat', 'Drive');
+  await expect(app.getByText(/no live traffic data/)).toBeVisible();
+  const freeFlowMinutes = await readEtaMinutes();
+  const freeFlowSteps = await steps.innerText();
+
+  await phone.selectOption('Shown route', 'congested');
+
+  await expect(app.getByText(/^\d+ min faster$/)).toBeVisible();
+  await expect(app.getByText(/^\+\d+ min traffic$/)).toBeVisible();
+  const congestedMinutes = await readEtaMinutes();
+  expect(congestedMinutes).toBeGreaterThan(freeFlowMinutes);
+
+  await app.getByRole('button', { name: 'Take detour' }).click();
+
+  await expect(app.getByText(/^\d+ min faster$/)).toBeHidden();
+  expect(await readEtaMinutes()).toBeLessThanOrEqual(congestedMinutes - 3);
+  expect(await steps.innerText()).not.toBe(freeFlowSteps);
+});
