@@ -5,6 +5,7 @@ import { useAutomaticSync } from '@/hooks/sync/useAutomaticSync';
 import { useStores } from '@/hooks/useStores';
 import { watchTrip } from '@/stores/trip/watchTrip';
 
+import { useIncomingLinks } from './effects/useIncomingLinks';
 import { useQuickActions } from './effects/useQuickActions';
 import { useRootNavigation } from './navigation/useRootNavigation';
 
@@ -15,6 +16,7 @@ export function AppEffects(): null {
   useAddressBackfill();
   useAutomaticSync(() => navigation.navigate('Devices', undefined, { pop: true }));
   useQuickActions();
+  useIncomingLinks();
   useEffect(() => stores.feedback.startDelivery(), [stores]);
   useEffect(() => watchTrip(stores.trip, stores.location), [stores]);
   return null;

@@ -7,7 +7,9 @@ import type { BackgroundLocationService } from './backgroundLocation/BackgroundL
 import type { ConnectivityService } from './connectivity/ConnectivityService';
 import type { DeviceService } from './device/DeviceService';
 import type { FeedbackService } from './feedback/FeedbackService';
+import type { FilesService } from './files/FilesService';
 import type { HapticsService } from './haptics/HapticsService';
+import type { HeadingService } from './heading/HeadingService';
 import type { LifecycleService } from './lifecycle/LifecycleService';
 import type { LinkingService } from './linking/LinkingService';
 import type { LocationService } from './location/LocationService';
@@ -30,6 +32,8 @@ export type Services = {
   screenshots: ScreenshotService;
   quickActions: QuickActionsService;
   uncaughtErrors: UncaughtErrorService;
+  files: FilesService;
+  heading: HeadingService;
   connectivity: ConnectivityService;
   device: DeviceService;
   haptics: HapticsService;

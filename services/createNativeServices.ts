@@ -4,7 +4,9 @@ import { createNativeBackgroundLocationService } from './backgroundLocation/crea
 import { createNativeConnectivityService } from './connectivity/createNativeConnectivityService';
 import { createNativeDeviceService } from './device/createNativeDeviceService';
 import { createHttpFeedbackService } from './feedback/createHttpFeedbackService';
+import { createNativeFilesService } from './files/createNativeFilesService';
 import { createNativeHapticsService } from './haptics/createNativeHapticsService';
+import { createNativeHeadingService } from './heading/createNativeHeadingService';
 import { createNativeLifecycleService } from './lifecycle/createNativeLifecycleService';
 import { createNativeLinkingService } from './linking/createNativeLinkingService';
 import { createNativeLocationService } from './location/createNativeLocationService';
@@ -32,6 +34,8 @@ export function createNativeServices({ apiUrl, storeUrl }: Config): Services {
     screenshots: createNativeScreenshotService(),
     quickActions: createNativeQuickActionsService(),
     uncaughtErrors: createNativeUncaughtErrorService(),
+    files: createNativeFilesService(),
+    heading: createNativeHeadingService(),
     connectivity: createNativeConnectivityService(),
     device: createNativeDeviceService(),
     haptics: createNativeHapticsService(),

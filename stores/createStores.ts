@@ -4,7 +4,9 @@ import type { Services } from '@/services/Services';
 
 import { createDialogStore, type DialogStore } from './createDialogStore';
 import { createEnvironmentStore, type EnvironmentStore } from './createEnvironmentStore';
+import { createImportStore, type ImportStore } from './createImportStore';
 import { createLocationStore, type LocationStore } from './createLocationStore';
+import { createParkedCarStore, type ParkedCarStore } from './createParkedCarStore';
 import { createPreferencesStore, type PreferencesStore } from './createPreferencesStore';
 import { createProfileStore, type ProfileStore } from './createProfileStore';
 import { createQuickNavStore, type QuickNavStore } from './createQuickNavStore';
@@ -31,6 +33,8 @@ export type Stores = {
   sync: SyncStore;
   feedback: FeedbackStore;
   crashReports: CrashReportStore;
+  parkedCar: ParkedCarStore;
+  placeImport: ImportStore;
   toasts: ToastStore;
   trip: TripStore;
 };
@@ -61,6 +65,8 @@ export function createStores(services: Services): Stores {
     sync: createSyncStore({ services, environment, pins, profile, queryClient, quickNav }),
     feedback: createFeedbackStore(services, profile, environment),
     crashReports: createCrashReportStore(services, environment),
+    parkedCar: createParkedCarStore(storage),
+    placeImport: createImportStore(services, pins),
     toasts: createToastStore(),
     trip: createTripStore(services),
   };
@@ -76,6 +82,7 @@ export async function loadStores(stores: Stores): Promise<void> {
     stores.routes.load(),
     stores.sync.load(),
     stores.feedback.load(),
+    stores.parkedCar.load(),
     stores.trip.load(),
     stores.location.refreshAccess(),
   ]);

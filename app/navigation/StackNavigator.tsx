@@ -6,11 +6,13 @@ import { useOnboardingStep } from '@/hooks/useOnboardingStep';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AddDeviceScreen } from '../screens/AddDeviceScreen';
 import { BatteryScreen } from '../screens/BatteryScreen';
+import { CompassScreen } from '../screens/CompassScreen';
 import { DevicesScreen } from '../screens/DevicesScreen';
 import { DirectionsScreen } from '../screens/DirectionsScreen';
 import { EditPinScreen } from '../screens/EditPinScreen';
 import { FeedbackListScreen } from '../screens/FeedbackListScreen';
 import { FeedbackScreen } from '../screens/FeedbackScreen';
+import { ImportExportScreen } from '../screens/ImportExportScreen';
 import { JoinDeviceScreen } from '../screens/JoinDeviceScreen';
 import { PermissionScreen } from '../screens/PermissionScreen';
 import { PinDetailScreen } from '../screens/PinDetailScreen';
@@ -62,6 +64,8 @@ export function StackNavigator(): ReactElement {
           <Stack.Screen name="Battery" component={BatteryScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Compass" component={CompassScreen} />
+          <Stack.Screen name="ImportExport" component={ImportExportScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -5,18 +5,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LocationBanner } from '@/components/map/LocationBanner';
 import { MapPanel } from '@/components/map/MapPanel';
 import { MapTools } from '@/components/map/MapTools';
+import { ParkedCarCard } from '@/components/map/ParkedCarCard';
 import { PinMap } from '@/components/map/PinMap';
 import { DamagedDataBanner } from '@/components/pins/DamagedDataBanner';
 import { SavePinSheet } from '@/components/pins/SavePinSheet';
 import { MapTripPanel } from '@/components/trip/MapTripPanel';
 import { PassThroughView } from '@/components/ui/PassThroughView';
 import { TAB_BAR_HEIGHT } from '@/constants/theme';
+import { useOfferCarRemoval } from '@/hooks/pins/useOfferCarRemoval';
 import { useFollowingCamera } from '@/hooks/useFollowingCamera';
 import { useLocationAccess, useLocationUpdates } from '@/hooks/useLocation';
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { buildCenterCamera, STREET_ZOOM } from '@/lib/mapCamera';
+import { toDestination } from '@/lib/pins/records';
 import type { Point } from '@/types/geo';
 import type { MapMarker } from '@/types/map';
 import type { Pin, PinDraft } from '@/types/pin';
@@ -29,6 +32,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
   const draft = route.params?.draft;
   const { tw } = useTheme();
   const { toasts } = useStores();
+  const offerCarRemoval = useOfferCarRemoval();
   const safeArea = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const access = useLocationAccess();
@@ -65,6 +69,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
       tone: 'success',
       actions: [{ label: 'View', onPress: () => openPin(pin.id) }],
     });
+    offerCarRemoval(pin);
   }
 
   return (
@@ -93,6 +98,12 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
             onOpen={(target) => navigation.navigate('Directions', target)}
             onSaveParking={() => setDraft({ type: 'car' })}
           />
+          <ParkedCarCard
+            onOpen={openPin}
+            onGo={(car) =>
+              navigation.navigate('Directions', { destination: toDestination(car), mode: 'walk' })
+            }
+          />
         </View>
       </PassThroughView>
       <View onLayout={onPanelLayout} style={tw`absolute inset-x-3 bottom-0 pb-3`}>
@@ -104,7 +115,6 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
       </View>
       {draft ? (
         <SavePinSheet
-          key={JSON.stringify(draft)}
           draft={draft}
           onMarkerChange={setDraftMarker}
           onHeightChange={setSheetHeight}

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SharePlaceSheet } from '@/components/links/SharePlaceSheet';
 import { DeletedPinNotice } from '@/components/pins/DeletedPinNotice';
 import { PinGoFooter } from '@/components/pins/PinGoFooter';
 import { PinHeading } from '@/components/pins/PinHeading';
@@ -14,11 +15,9 @@ import { usePinAddressLookup } from '@/hooks/pins/useAddresses';
 import { useDeletePin } from '@/hooks/pins/useDeletePin';
 import { useLocationUpdates } from '@/hooks/useLocation';
 import { usePin } from '@/hooks/usePins';
-import { useShareText } from '@/hooks/useShareText';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { toDestination } from '@/lib/pins/records';
-import { buildPlaceMessage } from '@/lib/shareMessages';
 import type { Pin } from '@/types/pin';
 
 import type { ScreenProps } from '../navigation/routes';
@@ -29,7 +28,7 @@ export function PinDetailScreen({ navigation, route }: ScreenProps<'PinDetail'>)
   const { top } = useSafeAreaInsets();
   const { dialog } = useStores();
   const deletePin = useDeletePin();
-  const shareText = useShareText();
+  const [isSharing, setIsSharing] = useState(false);
   // Keeps the content on screen while the screen slides away after a delete.
   const [deletedPin, setDeletedPin] = useState<Pin | null>(null);
   const pin = usePin(pinId) ?? deletedPin;
@@ -70,11 +69,7 @@ export function PinDetailScreen({ navigation, route }: ScreenProps<'PinDetail'>)
             label="Compass"
             onPress={() => navigation.navigate('Compass', { destination })}
           />
-          <TileButton
-            icon="export-variant"
-            label="Share"
-            onPress={() => shareText(buildPlaceMessage(pin))}
-          />
+          <TileButton icon="export-variant" label="Share" onPress={() => setIsSharing(true)} />
           <TileButton
             icon="pencil"
             label="Edit"
@@ -88,6 +83,7 @@ export function PinDetailScreen({ navigation, route }: ScreenProps<'PinDetail'>)
         pin={pin}
         onGo={(mode) => navigation.navigate('Directions', { destination, mode })}
       />
+      {isSharing && <SharePlaceSheet pin={pin} onClose={() => setIsSharing(false)} />}
     </View>
   );
 }

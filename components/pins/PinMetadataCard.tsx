@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDate } from '@/lib/format/date';
+import { hasCreationDate } from '@/lib/pins/creationDate';
 import { formatLastUsed } from '@/lib/pins/labels';
 import { MINUTE_MS } from '@/lib/time';
 import type { Pin } from '@/types/pin';
@@ -22,7 +23,7 @@ export function PinMetadataCard({ pin }: { pin: Pin }): ReactElement {
       <View style={tw`flex-row gap-3 px-4 py-3`}>
         <LabelledValue
           label="Saved"
-          value={formatDate(Date.parse(pin.createdAt))}
+          value={hasCreationDate(pin) ? formatDate(Date.parse(pin.createdAt)) : 'Imported'}
           style={tw`flex-1`}
         />
         <LabelledValue label="Last used" value={formatLastUsed(pin, nowMs)} style={tw`flex-1`} />

@@ -39,13 +39,9 @@ export function SavePinSheet({
   const { toasts } = useStores();
   const confirmDiscard = useConfirmDiscard();
   const savePin = useSavePin();
-  const initialName = draft.name ?? '';
-  const [values, setValues] = useState<PinFormValues>({
-    type: draft.type ?? 'other',
-    name: initialName,
-    note: '',
-  });
-  const hasTypedText = values.name !== initialName || values.note !== '';
+  const [changes, setChanges] = useState<Partial<PinFormValues>>({});
+  const values = { type: draft.type ?? 'other', name: draft.name ?? '', note: '', ...changes };
+  const hasTypedText = Boolean(changes.name || changes.note);
 
   const draftFix = useDraftFix();
   const locatedFix = !draft.point && draftFix.status === 'located' ? draftFix : null;
@@ -106,10 +102,12 @@ export function SavePinSheet({
         <MissingFixNotice draftFix={draftFix} onPickOnMap={pickOnMap} />
       )}
       <PinForm
+        // A link can replace the draft while the sheet is open. Typed text is kept.
+        key={draft.name}
         isInSheet
         values={values}
         defaultName={point ? buildDefaultName(values.type, point, street) : ''}
-        onChange={(changes) => setValues((currentValues) => ({ ...currentValues, ...changes }))}
+        onChange={(nextChanges) => setChanges((current) => ({ ...current, ...nextChanges }))}
       />
     </Sheet>
   );

@@ -50,7 +50,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={isBusy ? undefined : () => onPress()}
+      onPress={isBusy ? undefined : onPress}
       style={[
         tw.style(
           'flex-row items-center justify-center gap-2 rounded-control px-3 py-1',

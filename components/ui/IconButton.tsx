@@ -39,7 +39,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         tw.style('items-center justify-center rounded-control', VARIANT_CLASSES[variant]),
         variant === 'floating' && FLOATING_SHADOW,

@@ -46,7 +46,7 @@ export function ListRow({
       accessible
       aria-label={[label, value, description].filter(Boolean).join(', ')}
       style={tw`min-h-14 flex-row items-center gap-3 border-t border-border px-3 py-2`}
-      {...(onPress && { onPress: () => onPress(), disabled: isDisabled })}
+      {...(onPress && { onPress, disabled: isDisabled })}
       {...accessibilityProps}
     >
       {icon ? <IconTile icon={icon} color={isDestructive ? 'error' : iconColor} size={32} /> : null}

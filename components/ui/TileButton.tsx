@@ -17,7 +17,7 @@ export function TileButton({ icon, label, color, onPress }: Props): ReactElement
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={tw.style(
         'min-h-15 grow items-center justify-center gap-0.5 rounded-card border border-border bg-surface py-2',
         isNarrow ? 'basis-2/5' : 'basis-1/5',

@@ -6,7 +6,9 @@ import { createFakeBackgroundLocationService } from './createFakeBackgroundLocat
 import { createFakeConnectivityService } from './createFakeConnectivityService';
 import { createFakeDeviceService } from './createFakeDeviceService';
 import { createFakeFeedbackService } from './createFakeFeedbackService';
+import { createFakeFilesService } from './createFakeFilesService';
 import { createFakeHapticsService } from './createFakeHapticsService';
+import { createFakeHeadingService } from './createFakeHeadingService';
 import { createFakeLifecycleService } from './createFakeLifecycleService';
 import { createFakeLinkingService } from './createFakeLinkingService';
 import { createFakeLocationService } from './createFakeLocationService';
@@ -36,6 +38,8 @@ export function createFakeServices(
     screenshots: createFakeScreenshotService(),
     quickActions: createFakeQuickActionsService(),
     uncaughtErrors: createFakeUncaughtErrorService(),
+    files: createFakeFilesService(),
+    heading: createFakeHeadingService(),
     connectivity: createFakeConnectivityService(),
     device: createFakeDeviceService(osName),
     haptics: createFakeHapticsService(),
