@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { SettingsStore } from '../createSettingsStore';
 import type { FakeServices } from '../fakes/createFakeServices';
+import { CompassSection } from './CompassSection';
+import { LinksSection } from './LinksSection';
 import { LocationSection } from './LocationSection';
 import { NetworkSection } from './NetworkSection';
 import { OutputSections } from './OutputSections';
@@ -19,6 +21,8 @@ export function Panel({ apiUrl, fakes, settings }: PanelProps): ReactElement {
       <NetworkSection connectivity={fakes.connectivity} settings={settings} />
       <TrafficSection apiUrl={apiUrl} lifecycle={fakes.lifecycle} />
       <QuickActionsSection quickActions={fakes.quickActions} />
+      <CompassSection heading={fakes.heading} />
+      <LinksSection linking={fakes.linking} />
       <OutputSections linking={fakes.linking} share={fakes.share} />
     </>
   );
