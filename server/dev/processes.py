@@ -7,6 +7,7 @@ import time
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from pathlib import Path
+from typing import BinaryIO
 
 import httpx
 
@@ -27,9 +28,13 @@ def build_environment(settings: Settings) -> dict[str, str]:
 
 
 @contextmanager
-def run_pinward(settings: Settings, *arguments: str) -> Iterator[subprocess.Popen[bytes]]:
+def run_pinward(
+    settings: Settings, *arguments: str, output: BinaryIO | None = None
+) -> Iterator[subprocess.Popen[bytes]]:
     """Run a command for the duration of the block."""
-    process = subprocess.Popen([PINWARD_COMMAND, *arguments], env=build_environment(settings))
+    process = subprocess.Popen(
+        [PINWARD_COMMAND, *arguments], env=build_environment(settings), stdout=output, stderr=output
+    )
     try:
         yield process
     finally:

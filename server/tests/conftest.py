@@ -107,6 +107,14 @@ def resources_without_redis(settings, clock, engine, closed_port):
 
 
 @pytest.fixture
+def resources_without_database(settings, clock, redis_client, closed_port):
+    database_url = f"postgresql://127.0.0.1:{closed_port}/pinward"
+    settings = settings.model_copy(update={"database_url": database_url})
+    with closing(create_resources(settings, clock)) as resources:
+        yield resources
+
+
+@pytest.fixture
 def session(resources):
     with resources.session_factory() as session:
         yield session

@@ -59,7 +59,9 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
         code = CODE_BY_FRAMEWORK_STATUS.get(error.status_code, "invalid_request")
         body = ErrorResponse(code=code, message=error.detail)
-        return JSONResponse(body.model_dump(), error.status_code, error.headers)
+        # The framework reports an undecodable body as 400, and the API documents only 422.
+        status = STATUS_BY_CODE[code] if error.status_code == 400 else error.status_code
+        return JSONResponse(body.model_dump(), status, error.headers)
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(InterfaceError)

@@ -13,6 +13,8 @@ TIME_ZONE_DATABASE_NAME = "time_zones.sqlite"
 
 # A point farther than this from every street is outside the region's coverage.
 MAX_SNAP_DISTANCE_METERS = 500
+# A street that reaches this many graph nodes counts as part of the main network.
+MAIN_NETWORK_NODE_COUNT = 500
 
 
 def write_valhalla_config(
@@ -36,6 +38,7 @@ def write_valhalla_config(
         shortcuts=False,
     )
     config["loki"]["service_defaults"]["search_cutoff"] = MAX_SNAP_DISTANCE_METERS
+    config["service_limits"]["max_reachability"] = MAIN_NETWORK_NODE_COUNT
     # Traffic map-matches whole routes and feed segments, which are longer than a GPS trace.
     config["service_limits"]["trace"].update(max_distance=5_000_000, max_shape=200_000)
     config["meili"]["default"]["breakage_distance"] = 20_000

@@ -6,6 +6,7 @@ from valhalla import ValhallaError
 
 from pinward.errors import ApiError, ErrorCode
 from pinward.regions.region import Region
+from pinward.regions.valhalla_config import MAIN_NETWORK_NODE_COUNT, MAX_SNAP_DISTANCE_METERS
 from pinward.schemas import Point
 
 type Costing = Literal["auto", "pedestrian"]
@@ -13,6 +14,8 @@ type Costing = Literal["auto", "pedestrian"]
 type ValhallaRequest = dict[str, Any]
 
 ALTERNATIVE_COUNT = 2
+# A drive can end short of its destination. A long gap at the end of a walk is likely to be water.
+MAIN_NETWORK_SNAP_METERS: dict[Costing, int] = {"auto": MAX_SNAP_DISTANCE_METERS, "pedestrian": 100}
 CODE_BY_VALHALLA_ERROR: dict[int, ErrorCode] = {
     154: "no_route",  # The distance exceeds the costing's limit.
     170: "no_route",  # The locations are in unconnected tiles.
@@ -64,7 +67,22 @@ def build_route_request(origin: Point, destination: Point, costing: Costing) -> 
 def request_trips(region: Region, request: ValhallaRequest) -> list[Trip]:
     """Return the primary trip and its alternatives, fastest first."""
     try:
-        response: Any = region.get_actor().route(request)
+        return _request_trips_once(region, request)
+    except ApiError as error:
+        if error.code != "no_route":
+            raise
+    # The nearest street can be cut off, by a gate or by the extract's border.
+    snap_options = {
+        "minimum_reachability": MAIN_NETWORK_NODE_COUNT,
+        "search_cutoff": MAIN_NETWORK_SNAP_METERS[request["costing"]],
+    }
+    locations = [location | snap_options for location in request["locations"]]
+    return _request_trips_once(region, request | {"locations": locations})
+
+
+def _request_trips_once(region: Region, request: ValhallaRequest) -> list[Trip]:
+    try:
+        response = region.get_actor().route(request)
     except ValhallaError as error:
         if error.code not in CODE_BY_VALHALLA_ERROR:
             raise

@@ -1,5 +1,6 @@
 """Request and response bodies of POST /route."""
 
+from datetime import UTC, datetime
 from typing import Annotated, Literal
 
 from pydantic import AwareDatetime, Field
@@ -33,6 +34,9 @@ type Maneuver = Literal[
 ]
 
 Polyline = Annotated[str, Field(description="Encoded polyline with a precision of 6 decimals.")]
+DepartureTime = Annotated[
+    AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC))
+]
 HexColor = Annotated[str, Field(pattern=r"^#[0-9A-F]{6}$")]
 
 
@@ -46,7 +50,7 @@ class RouteRequest(ApiModel):
     origin: Point = Field(alias="from")
     destination: Point = Field(alias="to")
     mode: TravelMode
-    depart_at: AwareDatetime | None = Field(None, description="Transit only. Defaults to now.")
+    depart_at: DepartureTime | None = Field(None, description="Transit only. Defaults to now.")
     current_route: CurrentRoute | None = Field(None, description="Drive only.")
 
 
