@@ -15,8 +15,9 @@ export function LinkedDeviceRow({ device, lastSync, canUnlink }: Props): ReactEl
   const label = isCurrent ? `This ${name}` : name;
   const { isPending, confirmAndSend } = useDestructiveRequest({
     title: `Unlink ${isCurrent ? 'this device' : name}?`,
-    message:
-      'It keeps the pins it has now and stops syncing. If it is lost, also replace your recovery code.',
+    message: isCurrent
+      ? 'It keeps the pins it has now and stops syncing with your other devices.'
+      : 'It keeps the pins it has now and stops syncing. If it was stolen, also replace your recovery code.',
     confirmLabel: 'Unlink',
     successMessage: `${label} is unlinked`,
     sendRequest: () => sync.unlinkDevice(device),

@@ -6,7 +6,8 @@ import type { StorageService } from '@/services/storage/StorageService';
 import { createPersistedStore, type PersistedStore } from '../persistence/createPersistedStore';
 
 const settingsSchema = z.object({
-  isEnabled: z.boolean().catch(true),
+  /** An unreadable choice may have been "off". */
+  isEnabled: z.boolean().default(true).catch(false),
   /** True while a token should be in the secure store, which a restored backup does not include. */
   isRegistered: z.boolean().catch(false),
   tokenLoss: z.enum(['revoked', 'missing']).nullable().catch(null),

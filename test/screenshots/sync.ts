@@ -1,0 +1,41 @@
+import { test } from '../e2e/support/fixtures';
+import { captureScene, defineScene } from '../e2e/support/scenes';
+import { openDevices, openPin, pressButton, readCode, submitCode } from '../e2e/support/sync';
+
+test('pairing', async ({ openPhone }) => {
+  const [phone, newPhone] = [await openPhone({ pins: 'sample' }), await openPhone()];
+  await openDevices(newPhone);
+  await pressButton(newPhone, 'Enter a code from another device');
+  await submitCode(newPhone, '7kq4 m9x');
+  await captureScene(newPhone, 'join-device');
+
+  await openDevices(phone);
+  await pressButton(phone, 'Add a device');
+  const code = await readCode(phone);
+  await captureScene(phone, 'add-device');
+
+  await submitCode(newPhone, code);
+  await phone.app.getByRole('button', { name: 'Done' }).waitFor();
+  await captureScene(phone, 'add-device-linked');
+
+  await pressButton(phone, 'Done');
+  await captureScene(phone, 'devices');
+});
+
+defineScene('devices-offline', { pins: 'sample', isOnline: false }, openDevices);
+
+defineScene('recovery-code', {}, async (phone) => {
+  await openDevices(phone);
+  await pressButton(phone, 'Recovery code, Not created');
+  await pressButton(phone, 'Create a code');
+  await readCode(phone);
+});
+
+const HOTEL = { name: 'Harbour Inn', type: 'hotel', lat: 60.1676, lon: 24.9519 } as const;
+const lostEdit = { ...HOTEL, note: 'Room 412, breakfast until 10' };
+
+defineScene(
+  'pin-conflict',
+  { pins: [{ ...HOTEL, note: 'Room 412', hasUnsyncedEdit: false, lostEdit }] },
+  (phone) => openPin(phone, 'Harbour Inn'),
+);
