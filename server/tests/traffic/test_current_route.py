@@ -1,6 +1,7 @@
 import pytest
 
 from pinward.geometry import encode_polyline
+from pinward.traffic.route_progress import find_remaining_line
 from tests.traffic.geojson_builders import build_line, build_speed, build_work_zone
 
 
@@ -64,6 +65,14 @@ def test_driver_on_another_street_is_off_route(check_progress):
 
 def test_driver_far_from_any_street_at_start_is_following(check_progress):
     assert check_progress((200, 400))["state"] == "following"
+
+
+def test_position_passed_twice_counts_as_later_pass():
+    line = build_line([(0, 0), (500, 0), (100, 0), (100, 300)])
+
+    remaining = find_remaining_line(line, *build_line([(300, 0)]))
+
+    assert remaining[1:] == line[2:]
 
 
 def test_driver_at_destination_is_following(check_progress):

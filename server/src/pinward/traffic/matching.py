@@ -15,6 +15,8 @@ from pinward.traffic.tracing import (
 
 # A feed's bearing can be as coarse as "northbound".
 BEARING_TOLERANCE_DEGREES = 75
+# A road that the map lacks matches a short piece of the street that it joins.
+MIN_LENGTH_RATIO = 0.6
 # A line drawn against a one-way street matches a longer path around the block.
 MAX_LENGTH_RATIO = 1.4
 LENGTH_TOLERANCE_METERS = 15
@@ -48,8 +50,10 @@ def match_location(region: Region, location: RoadLocation) -> Match:
 
 def _match_line(region: Region, positions: list[LatLon]) -> list[MatchedEdge]:
     edges = trace_edges(region, encode_polyline(positions), "map_snap")
-    max_length_meters = measure_line_meters(positions) * MAX_LENGTH_RATIO + LENGTH_TOLERANCE_METERS
-    if not edges or sum(edge.length_meters for edge in edges) > max_length_meters:
+    line_meters = measure_line_meters(positions)
+    matched_meters = sum(edge.length_meters for edge in edges)
+    max_meters = line_meters * MAX_LENGTH_RATIO + LENGTH_TOLERANCE_METERS
+    if not edges or not line_meters * MIN_LENGTH_RATIO <= matched_meters <= max_meters:
         return []
     min_overlap_meters = min(MIN_OVERLAP_METERS, max(edge.length_meters for edge in edges))
     return [
