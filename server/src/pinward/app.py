@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from pinward.body_limit import BodyLimitMiddleware
@@ -50,6 +51,7 @@ def create_app(resources: Resources | None = None) -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -29,7 +29,7 @@ class Settings(DatabaseSettings):
 
     trusted_proxies: str = Field("127.0.0.1,::1", description="Comma-separated IPs or networks.")
     lookups_per_minute: PositiveInt = 600
-    routing_threads: PositiveInt = os.cpu_count() or 1
+    routing_threads: PositiveInt = min(os.cpu_count() or 1, 8)
     routing_queue_size: PositiveInt = 64
 
     smtp_host: str = ""

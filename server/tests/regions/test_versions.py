@@ -110,3 +110,10 @@ def test_removed_region_leaves_no_addresses(resources, session, town):
     delete_region(resources, "town")
 
     assert session.scalar(select(AddressPoint)) is None
+
+
+def test_region_in_an_unknown_format_does_not_stop_the_others(resources, client, town):
+    with stage_version(resources, "future") as directory:
+        (directory / "region.json").write_text('{"formatVersion": 2}')
+
+    assert post_route(client).status_code == 200

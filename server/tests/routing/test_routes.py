@@ -93,3 +93,7 @@ def test_uncovered_point_is_outside_coverage(client, destination):
     response = post_route(client, destination=destination)
 
     assert (response.status_code, response.json()["code"]) == (404, "outside_coverage")
+
+
+def test_route_is_compressed(client):
+    assert post_route(client).headers["Content-Encoding"] == "gzip"

@@ -4,6 +4,7 @@ import threading
 from datetime import datetime
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import Literal
 from zoneinfo import ZoneInfo
 
 from valhalla import Actor
@@ -12,7 +13,6 @@ from pinward.regions.valhalla_config import TRAFFIC_ARCHIVE_NAME, write_valhalla
 from pinward.schemas import ApiModel, Point
 
 MANIFEST_NAME = "region.json"
-REGION_FORMAT_VERSION = 1
 
 
 class Bounds(ApiModel):
@@ -32,7 +32,7 @@ class Bounds(ApiModel):
 
 
 class RegionManifest(ApiModel):
-    format_version: int = REGION_FORMAT_VERSION
+    format_version: Literal[1] = 1
     bounds: Bounds
     time_zone: ZoneInfo
     imported_at: datetime

@@ -4,10 +4,15 @@
 links again, so running processes follow an import or a removal without a restart.
 """
 
+import logging
 from pathlib import Path
+
+from pydantic import ValidationError
 
 from pinward.regions.region import MANIFEST_NAME, Region, RegionManifest
 from pinward.schemas import Point
+
+logger = logging.getLogger(__name__)
 
 CURRENT_LINK_NAME = "current"
 
@@ -26,6 +31,8 @@ class RegionRegistry:
             except FileNotFoundError:
                 # The region was removed after the directory was listed.
                 continue
+            except ValidationError:
+                logger.error("%s/%s is unreadable; import the region again", link, MANIFEST_NAME)
         self._regions_by_directory = {region.directory: region for region in regions}
         return sorted(regions, key=lambda region: (-region.bounds.area, region.name))
 

@@ -5,6 +5,7 @@ rename switches both, and a killed import leaves only an unreferenced version be
 """
 
 import fcntl
+import os
 import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -62,6 +63,11 @@ def _lock_region(region_directory: Path) -> Iterator[None]:
 
 
 def _activate_version(version_directory: Path) -> None:
+    # Without fsync, a power failure could keep the new link and lose the files behind it.
+    for path in version_directory.rglob("*"):
+        if path.is_file():
+            with path.open("rb") as file:
+                os.fsync(file)
     current_link = version_directory.with_name(CURRENT_LINK_NAME)
     if current_link.is_symlink():
         _replace_link(current_link.with_name(PREVIOUS_LINK_NAME), current_link.readlink().name)
