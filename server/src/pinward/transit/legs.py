@@ -18,7 +18,7 @@ from pinward.transit.service_days import convert_to_local_time
 from pinward.transit.stop_ids import StopReference, encode_stop_id
 from pinward.transit.walks import Walk
 
-WALK_FIELDS = {
+WALK_FIELDS: dict[str, object] = {
     "mode": "walk",
     "line_name": "",
     "intermediate_stops": [],

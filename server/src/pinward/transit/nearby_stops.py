@@ -10,8 +10,9 @@ from pinward.transit.walks import WALK_METERS_PER_SECOND, Walk
 
 MAX_WALK_SECONDS = 30 * 60
 MAX_ROUTED_WALKS = 40
+MAX_INITIAL_FAILURES = 5
 NEAREST_STOP_COUNT = 10
-"""These stay candidates after MAX_ROUTED_WALKS walks have been routed."""
+"""Only these and the routed stops stay candidates once either limit above is reached."""
 
 
 class NearbyStops:
@@ -48,7 +49,7 @@ class NearbyStops:
             seconds[stops == stop] = walk.seconds
         else:
             stops, seconds = stops[stops != stop], seconds[stops != stop]
-        if self._routed_count == MAX_ROUTED_WALKS:
+        if self._routed_count == (MAX_ROUTED_WALKS if self.walks else MAX_INITIAL_FAILURES):
             is_kept = np.isin(stops, [*stops[:NEAREST_STOP_COUNT], *self.walks])
             stops, seconds = stops[is_kept], seconds[is_kept]
         self.candidates = StopWalks(stops, seconds)

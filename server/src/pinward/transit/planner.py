@@ -1,7 +1,7 @@
 """Chooses the door-to-door itineraries that are worth showing."""
 
 from dataclasses import dataclass
-from functools import cached_property
+from functools import cached_property, partial
 
 from pinward.regions.valhalla_config import MAX_SNAP_DISTANCE_METERS
 from pinward.transit.geometry import Points, measure_distances
@@ -60,7 +60,7 @@ class ItineraryPlanner:
             radius,
             lambda stop: router.find_walk(stop, destination, end_snap_meters=snap),
         )
-        self._find_direct_walk = lambda: router.find_walk(origin, destination, snap, snap)
+        self._find_direct_walk = partial(router.find_walk, origin, destination, snap, snap)
 
     def plan_itineraries(self, requested_time: int) -> list[Itinerary]:
         """Return the earliest arrival, then one with fewer changes, then the next departures."""

@@ -13,6 +13,8 @@ from pinward.transit.geometry import Points, measure_path
 WALK_METERS_PER_SECOND = 5.1 / 3.6
 """Valhalla's default walking speed."""
 MAX_STOP_SNAP_METERS = 100
+MIN_REACHABLE_NODES = 100
+"""Valhalla's maximum. Its default snaps to enclosed footways, such as those of a shopping mall."""
 
 
 class Walk(NamedTuple):
@@ -66,5 +68,6 @@ def _build_location(point: Points, snap_meters: int) -> ValhallaRequest:
         "lat": lat,
         "lon": lon,
         "search_cutoff": snap_meters,
+        "minimum_reachability": MIN_REACHABLE_NODES,
         "search_filter": {"exclude_ferry": True},
     }

@@ -43,7 +43,7 @@ def fit_shape(shape: Points, stops: Points) -> tuple[Points, NDArray[np.intp]]:
     segments = np.empty(len(stops), np.intp)
     last_segment = len(shape) - 2
     for index in reversed(range(len(stops))):
-        last_segment = segments[index] = total_offsets[index, : last_segment + 1].argmin()
+        last_segment = segments[index] = int(total_offsets[index, : last_segment + 1].argmin())
     stop_numbers = np.arange(len(stops))
     is_on_shape = offsets[stop_numbers, segments] <= MAX_SHAPE_OFFSET_METERS
     inserted = np.where(is_on_shape[:, np.newaxis], projections[stop_numbers, segments], stops)

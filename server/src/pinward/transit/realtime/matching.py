@@ -33,7 +33,7 @@ class Run(NamedTuple):
 
 def parse_message(content: bytes) -> FeedMessage:
     try:
-        message = FeedMessage.FromString(content)
+        message: FeedMessage = FeedMessage.FromString(content)
     except DecodeError as error:
         raise FeedError("the feed is not a GTFS-Realtime protocol buffer") from error
     if not message.HasField("header"):
