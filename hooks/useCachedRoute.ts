@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { isFixFresh } from '@/lib/fixQuality';
+import { isDefinitiveFailure } from '@/lib/routes/failures';
 import { buildRouteResult, isRouteExpired } from '@/lib/routes/staleness';
 import { SECOND_MS } from '@/lib/time';
 import { toRouteFailure } from '@/stores/routes/routeErrors';
@@ -51,7 +52,8 @@ export function useCachedRoute(
   const { data, error, isFetching, refetch } = useQuery({
     ...routes.buildQueryOptions(query, { followedGeometry }),
     enabled: isActive,
-    refetchInterval: isPolling && refreshIntervalMs,
+    refetchInterval: ({ state }) =>
+      isPolling && !isDefinitiveFailure(toRouteFailure(state.error, isOnline)) && refreshIntervalMs,
     refetchOnReconnect: isPolling && 'always',
     refetchOnWindowFocus: 'always',
   });

@@ -54,8 +54,8 @@ export type RouteSelection = {
   isClosed: boolean;
 };
 
-/** `savedSeconds` is null when the followed route is closed. */
-export type Detour = { option: RouteOption; savedSeconds: number | null };
+/** `savedMinutes` is null when the followed route is closed. */
+export type Detour = { option: RouteOption; savedMinutes: number | null };
 
 export type TransitStop = { id: string; name: string };
 

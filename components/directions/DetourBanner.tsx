@@ -18,12 +18,12 @@ import { IconButton } from '../ui/IconButton';
 type Props = { detour: Detour; onTake: (option: RouteOption) => void; onDismiss: () => void };
 
 export function DetourBanner({ detour, onTake, onDismiss }: Props): ReactElement {
-  const { option, savedSeconds } = detour;
+  const { option, savedMinutes } = detour;
   const { tw } = useTheme();
   const isNarrow = useIsNarrowLayout();
   const isStacked = useIsNarrowLayout(300);
-  const isClosure = savedSeconds === null;
-  const title = isClosure ? 'Road closed ahead' : `${formatDuration(savedSeconds)} faster`;
+  const isClosure = savedMinutes === null;
+  const title = isClosure ? 'Road closed ahead' : `${formatDuration(savedMinutes * 60)} faster`;
   const detail = [isClosure && formatDuration(option.etaSeconds), option.via && `via ${option.via}`]
     .filter(Boolean)
     .join(' ');
@@ -42,7 +42,7 @@ export function DetourBanner({ detour, onTake, onDismiss }: Props): ReactElement
         style={tw.style('flex-row items-center gap-2.5 pr-2', isStacked ? 'w-full' : 'flex-1')}
       >
         {!isNarrow && (
-          <Icon name={isClosure ? 'traffic-cone' : 'arrow-decision'} color="onAccent" />
+          <Icon name={isClosure ? 'traffic-cone' : 'directions-fork'} color="onAccent" />
         )}
         <View style={tw`flex-1`}>
           <AppText variant="rowTitle" color="onAccent">

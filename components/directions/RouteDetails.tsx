@@ -44,7 +44,8 @@ export function RouteDetails({
           <Timeline
             option={selected}
             destinationName={destination.name}
-            showsRealtime={!isStale && !directions.isExpired}
+            // A started itinerary is not refreshed.
+            showsRealtime={!isStale && !directions.trip}
             nowMs={nowMs}
             onStopPress={onStopPress}
           />

@@ -29,7 +29,6 @@ export function RouteFailureActions({
 }: Props): ReactElement {
   const { tw } = useTheme();
   const accessAction = useLocationAccessAction();
-  const compassAction = { label: 'Use the compass', onPress: onOpenCompass };
   const isTransitMissing = failure === 'no_transit_route' || failure === 'no_transit_data';
   const needsAccess = failure === 'no_location' && accessAction !== null;
   const isCompassPrimary = !isTransitMissing && !needsAccess;
@@ -50,12 +49,16 @@ export function RouteFailureActions({
         </View>
       )}
       {needsAccess && <Button icon="crosshairs-gps" {...accessAction} />}
-      {isCompassPrimary && <Button variant="accent" icon="compass" {...compassAction} />}
+      {isCompassPrimary && (
+        <Button variant="accent" icon="compass" label="Use the compass" onPress={onOpenCompass} />
+      )}
       <View style={tw`flex-row flex-wrap gap-2`}>
         <Button
           variant="secondary"
           style={tw`grow`}
-          {...(isCompassPrimary ? { label: 'Try again', onPress: onRetry } : compassAction)}
+          {...(isCompassPrimary
+            ? { label: 'Try again', onPress: onRetry }
+            : { label: 'Compass', onPress: onOpenCompass })}
         />
         <Button variant="secondary" label="Start in Maps" onPress={onStart} style={tw`grow`} />
       </View>

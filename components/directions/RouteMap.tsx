@@ -25,7 +25,7 @@ export function RouteMap({ directions, routeCamera, insets, onStopPress }: Props
   const detourOption = detour?.option;
 
   const lines = useMemo(
-    () => (selection ? buildRouteLines(selection, detourOption, isStale, colors) : []),
+    () => (selection ? buildRouteLines(selection, colors, { detourOption, isStale }) : []),
     [colors, detourOption, isStale, selection],
   );
   const markers = useMemo(

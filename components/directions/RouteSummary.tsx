@@ -8,7 +8,6 @@ import { usePreference } from '@/hooks/usePreference';
 import { useTheme } from '@/hooks/useTheme';
 import { formatAsOf } from '@/lib/format/date';
 import { getDurationQuantities } from '@/lib/format/duration';
-import { expandUnits } from '@/lib/format/quantity';
 import { describeStreetRoute } from '@/lib/routes/summary';
 import { describeTraffic } from '@/lib/routes/traffic';
 import { describeItinerary } from '@/lib/transit/itinerary';
@@ -18,6 +17,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Readout } from '../ui/Readout';
 import { Skeleton } from '../ui/Skeleton';
+import { StatusLabel } from './StatusLabel';
 
 type Props = { directions: Directions; onStart: () => void };
 
@@ -58,19 +58,10 @@ function Estimate({
         quantities={getDurationQuantities(selected.etaSeconds)}
         color={isStale ? 'textSecondary' : 'text'}
       />
-      <AppText
-        aria-label={expandUnits(status ? `${summary}, ${status.text}` : summary)}
-        variant="secondary"
-        color="textSecondary"
-        style={tw`-mt-1`}
-      >
-        {status ? `${summary} · ` : summary}
-        {status ? (
-          <AppText variant="secondary" color={status.color}>
-            {status.text}
-          </AppText>
-        ) : null}
-      </AppText>
+      <View accessible style={tw`-mt-1 flex-row flex-wrap gap-x-2`}>
+        <StatusLabel text={summary} color="textSecondary" />
+        {status ? <StatusLabel {...status} /> : null}
+      </View>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { TimelineNode } from '@/lib/transit/stops';
@@ -11,7 +11,6 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { TimelineTrack } from './TimelineTrack';
 
-const TIME_COLUMN_WIDTH = 46;
 const MAX_TIME_FONT_SCALE = 1.4;
 
 type Props = {
@@ -25,15 +24,13 @@ type Props = {
 export function TimelineRow({ node, nowMs, onStopPress, children }: Props): ReactElement {
   const { name, stopId, time, arrivalTime, leg } = node;
   const { tw } = useTheme();
-  const timeWidth =
-    TIME_COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TIME_FONT_SCALE);
   const arrival = arrivalTime && `arrive ${formatStopClockTime(arrivalTime)}`;
   const note = [formatStopDay(time, nowMs), arrival].filter(Boolean).join(' · ');
   const Header = stopId === null ? View : Touchable;
 
   return (
     <View style={tw`flex-row gap-2`}>
-      <View aria-hidden style={[tw`h-11 items-end justify-center`, { width: timeWidth }]}>
+      <View aria-hidden style={tw`h-11 min-w-11.5 items-end justify-center`}>
         <AppText variant="figure" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
           {formatStopClockTime(time)}
         </AppText>

@@ -8,11 +8,13 @@ import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { formatAsOf } from '@/lib/format/date';
 import { getDurationQuantities } from '@/lib/format/duration';
+import { formatTrafficDelay } from '@/lib/routes/traffic';
 import { SECOND_MS } from '@/lib/time';
 import { formatArrivalTime } from '@/lib/trip/guidance';
 import { getTripProgress } from '@/lib/trip/progress';
 import type { Trip } from '@/types/trip';
 
+import { StatusLabel } from '../directions/StatusLabel';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
@@ -41,6 +43,8 @@ export function TripPanel({ trip, followedRoute, action }: Props): ReactElement 
     [nowMs, option, position],
   );
 
+  const trafficDelay = option && !isStale ? formatTrafficDelay(option) : null;
+
   return (
     <View style={tw`gap-3`}>
       <TripGuidance trip={trip} progress={progress} position={position} nowMs={nowMs} />
@@ -57,6 +61,7 @@ export function TripPanel({ trip, followedRoute, action }: Props): ReactElement 
                 ? formatAsOf(route.fetchedAtMs, nowMs)
                 : `arrive ${formatArrivalTime(option, progress, nowMs)}`}
             </AppText>
+            {trafficDelay ? <StatusLabel text={trafficDelay} color="error" /> : null}
           </View>
         ) : (
           <AppText variant="secondary" color="textSecondary" style={tw`flex-1`}>

@@ -49,8 +49,7 @@ export function useFollowedRoute(query: RouteQuery): FollowedRoute {
   });
 
   const selection = useMemo(() => {
-    if (startedItinerary)
-      return { options: [startedItinerary], selected: startedItinerary, isClosed: false };
+    if (startedItinerary) return buildFixedSelection(startedItinerary);
     return state.route && resolveSelection(state.route, followedOption);
   }, [followedOption, startedItinerary, state.route]);
 

@@ -34,5 +34,7 @@ export function findDetour(
       );
   const option = minBy(candidates, ({ etaSeconds }) => etaSeconds);
   if (!option) return null;
-  return { option, savedSeconds: isClosed ? null : selected.etaSeconds - option.etaSeconds };
+  // The difference of the rounded ETAs, so that it agrees with the two figures on the screen.
+  const savedMinutes = Math.round(selected.etaSeconds / 60) - Math.round(option.etaSeconds / 60);
+  return { option, savedMinutes: isClosed ? null : savedMinutes };
 }

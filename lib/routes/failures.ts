@@ -40,6 +40,6 @@ export function describeFailureAdvice(failure: RouteFailure): string {
 }
 
 /** Whether the server answered that no route exists, which supersedes a cached route. */
-export function isDefinitiveFailure(failure: RouteFailure): boolean {
-  return DEFINITIVE_FAILURES.includes(failure);
+export function isDefinitiveFailure(failure: RouteFailure | null): boolean {
+  return failure !== null && DEFINITIVE_FAILURES.includes(failure);
 }

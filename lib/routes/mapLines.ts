@@ -47,9 +47,8 @@ function buildStreetLines(option: RouteOption, isStale: boolean, colors: ThemeCo
 /** The selected option above the other ones. Other transit itineraries are not drawn. */
 export function buildRouteLines(
   { options, selected, isClosed }: RouteSelection,
-  detourOption: RouteOption | undefined,
-  isStale: boolean,
   colors: ThemeColors,
+  { detourOption, isStale = false }: { detourOption?: RouteOption; isStale?: boolean } = {},
 ): MapLine[] {
   if (selected.legs.length > 0) return buildLegLines(selected, colors);
 

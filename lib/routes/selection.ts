@@ -54,3 +54,8 @@ export function resolveSelection(
     response;
   return { options, selected, isClosed: false };
 }
+
+/** A selection without alternatives. */
+export function buildFixedSelection(option: RouteOption): RouteSelection {
+  return { options: [option], selected: option, isClosed: false };
+}

@@ -24,7 +24,7 @@ export function buildRouteResult(
   position: Point | null,
   nowMs: number,
 ): RouteResult {
-  if (!route || (failure && isDefinitiveFailure(failure))) {
+  if (!route || isDefinitiveFailure(failure)) {
     return { route: null, failure, isStale: false };
   }
   return { route, failure, isStale: failure !== null || isRouteExpired(route, position, nowMs) };

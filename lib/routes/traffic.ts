@@ -27,7 +27,9 @@ export function getStepCongestion(
 }
 
 export function describeTraffic(option: RouteOption): StatusText {
-  if (!option.traffic) return { text: 'no live traffic data', color: 'textSecondary' };
+  if (!option.traffic) return { text: 'No live traffic data', color: 'textSecondary' };
   const delay = formatTrafficDelay(option);
-  return delay ? { text: delay, color: 'error' } : { text: 'live, no delays', color: 'success' };
+  return delay
+    ? { text: delay, color: 'error' }
+    : { text: 'Live traffic, no delays', color: 'success' };
 }

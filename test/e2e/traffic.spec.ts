@@ -13,7 +13,7 @@ test('congestion from a feed raises the ETA and offers a detour', async ({ openP
   const readEtaMinutes = async () =>
     parseInt(await app.getByLabel(/^\d+ minutes?$/).innerText(), 10);
   await openDirections(phone, 'Our flat', 'Drive');
-  await expect(app.getByText(/no live traffic data/)).toBeVisible();
+  await expect(app.getByText(/No live traffic data/)).toBeVisible();
   const freeFlowMinutes = await readEtaMinutes();
   const freeFlowSteps = await steps.innerText();
 

@@ -80,7 +80,7 @@ it('keeps a slower alternative chosen on the map, without a detour banner', asyn
   await performAction(() => onLinePress!(lines![0]!.id));
   await advanceTime(REFRESH_MS);
 
-  expect(screen.getByText('2.4 km · arrive 10:04 · no live traffic data')).toBeVisible();
+  expect(screen.getByText('2.4 km · arrive 10:04')).toBeVisible();
   expect(screen.queryByText('Take detour')).toBeNull();
 });
 

@@ -15,6 +15,18 @@ it('offers Walk and Drive when there is no itinerary', async () => {
   expect(screen.getByText('800 m · arrive 09:51')).toBeVisible();
 });
 
+it('keeps the time sheet open while there is no itinerary', async () => {
+  const { routing } = await renderDirections('Transit', ({ routing }) =>
+    routing.setMode('empty-transit'),
+  );
+  routing.setMode('delay');
+  await pressControl(/^Departure time/);
+
+  await advanceTime(MINUTE_MS + SECOND_MS);
+
+  expect(screen.getByRole('button', { name: 'One hour later' })).toBeVisible();
+});
+
 it('lists the stops of a ride when it is expanded', async () => {
   await renderDirections('Transit');
 

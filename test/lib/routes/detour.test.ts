@@ -11,7 +11,7 @@ function buildSelection(otherOptions: RouteOption[], isClosed = false) {
 }
 
 it('offers a route that is 180 s faster', () => {
-  expect(findDetour(buildSelection([FASTER]), [])).toEqual({ option: FASTER, savedSeconds: 180 });
+  expect(findDetour(buildSelection([FASTER]), [])).toEqual({ option: FASTER, savedMinutes: 3 });
 });
 
 it('does not offer a route that is 179 s faster', () => {
@@ -35,6 +35,6 @@ it('offers a slower, dismissed route around a closure', () => {
 
   expect(findDetour(buildSelection([slower], true), [slower])).toEqual({
     option: slower,
-    savedSeconds: null,
+    savedMinutes: null,
   });
 });

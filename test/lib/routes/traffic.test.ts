@@ -13,20 +13,20 @@ function buildCongestedOption(delaySeconds = 360) {
 function buildCongestionLines(isStale: boolean) {
   const selected = buildCongestedOption();
   const selection = { options: [selected], selected, isClosed: false };
-  return buildRouteLines(selection, undefined, isStale, THEME_COLORS.light).filter(({ id }) =>
+  return buildRouteLines(selection, THEME_COLORS.light, { isStale }).filter(({ id }) =>
     id.includes('traffic'),
   );
 }
 
 it.each([
   [360, '+6 min traffic'],
-  [59, 'live, no delays'],
+  [59, 'Live traffic, no delays'],
 ])('describes a delay of %d s as "%s"', (delaySeconds, expectedText) => {
   expect(describeTraffic(buildCongestedOption(delaySeconds)).text).toBe(expectedText);
 });
 
 it('says so when no live traffic covers the route', () => {
-  expect(describeTraffic(buildOption()).text).toBe('no live traffic data');
+  expect(describeTraffic(buildOption()).text).toBe('No live traffic data');
 });
 
 it('marks only the step that overlaps a congested stretch', () => {
