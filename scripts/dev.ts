@@ -113,7 +113,7 @@ async function main(): Promise<void> {
   startServer();
   await waitForApi(`http://127.0.0.1:${options['api-port']}`);
   if (isStopping) return;
-  console.log(`API: ${apiUrl}/docs`);
+  console.log(`API: ${apiUrl}/health`);
   if (!options.phone) console.log(`App: http://localhost:${options['app-port']}`);
   startMetro(apiUrl);
 }
