@@ -22,9 +22,9 @@ def test_returns_cached_body_when_feed_is_not_modified(feed_server, download):
     url = feed_server.publish("/feed", b"speeds", headers={"ETag": '"1"'})
     download(url)
 
-    result = download(url)
+    content = download(url)
 
-    assert (result.content, result.is_modified) == (b"speeds", False)
+    assert (feed_server.request_headers[1]["If-None-Match"], content) == ('"1"', b"speeds")
 
 
 def test_sends_last_modified_date_as_condition(feed_server, download):
@@ -47,11 +47,11 @@ def test_sends_last_modified_date_as_condition(feed_server, download):
     ids=["content-encoding", "gzip-file", "both"],
 )
 def test_decompresses_gzip(feed_server, download, body, headers):
-    assert download(feed_server.publish("/feed", body, headers=headers)).content == b"speeds"
+    assert download(feed_server.publish("/feed", body, headers=headers)) == b"speeds"
 
 
 def test_accepts_body_at_size_limit(feed_server, download):
-    assert len(download(feed_server.publish("/feed", bytes(1000)), max_bytes=1000).content) == 1000
+    assert len(download(feed_server.publish("/feed", bytes(1000)), max_bytes=1000)) == 1000
 
 
 @pytest.mark.parametrize("body", [bytes(1001), gzip.compress(bytes(1001))], ids=["plain", "gzip"])

@@ -5,10 +5,11 @@ import hashlib
 import io
 import json
 import logging
+import ssl
 import time
 import zlib
 from contextlib import closing
-from dataclasses import dataclass
+from functools import cache
 from pathlib import Path
 
 import httpx
@@ -28,32 +29,32 @@ CLIENT_HEADERS = {"Accept-Encoding": "gzip", "User-Agent": "Pinward"}
 logging.getLogger("httpx").setLevel(logging.WARNING)
 
 
-@dataclass(frozen=True)
-class DownloadedFeed:
-    content: bytes
-    """The decompressed body. After a 304 response it comes from the cache."""
-    is_modified: bool
-
-
 def download_feed(
     endpoint: FeedEndpoint,
     cache_directory: Path,
     *,
     max_bytes: int = DEFAULT_MAX_BYTES,
     timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS,
-) -> DownloadedFeed:
-    """Download `endpoint` or raise FeedError. `max_bytes` applies before and after gunzip."""
+) -> bytes:
+    """Return the decompressed body, from the cache after a 304 response, or raise FeedError.
+
+    `max_bytes` applies both before and after decompression.
+    """
     endpoint_hash = hashlib.sha256(endpoint.model_dump_json().encode()).hexdigest()
     cache_path = cache_directory / f"response-v1-{endpoint_hash[:16]}"
     conditions, cached_body = _read_cached_response(cache_path)
     deadline = time.monotonic() + timeout_seconds
     try:
         with (
-            httpx.Client(headers=CLIENT_HEADERS | conditions, timeout=timeout_seconds) as client,
+            httpx.Client(
+                headers=CLIENT_HEADERS | conditions,
+                timeout=timeout_seconds,
+                verify=_load_ssl_context(),
+            ) as client,
             closing(_send_request(client, endpoint)) as response,
         ):
             if conditions and response.status_code == httpx.codes.NOT_MODIFIED:
-                return DownloadedFeed(_decompress_body(cached_body, max_bytes), is_modified=False)
+                return _decompress_body(cached_body, max_bytes)
             if response.status_code != httpx.codes.OK:
                 raise FeedError(f"{endpoint.host} answered HTTP {response.status_code}")
             body = _read_body(response, max_bytes, deadline)
@@ -62,7 +63,13 @@ def download_feed(
         raise FeedError(f"request to {endpoint.host} failed: {type(error).__name__}") from None
     content = _decompress_body(body, max_bytes)
     _write_cached_response(cache_path, response.headers, body)
-    return DownloadedFeed(content, is_modified=True)
+    return content
+
+
+@cache
+def _load_ssl_context() -> ssl.SSLContext:
+    """Loading the root certificates takes longer than polling a small feed."""
+    return httpx.create_ssl_context()
 
 
 def _send_request(client: httpx.Client, endpoint: FeedEndpoint) -> httpx.Response:

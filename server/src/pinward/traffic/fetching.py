@@ -29,7 +29,7 @@ def fetch_reading(
 ) -> tuple[FeedReading, float]:
     """Return the source's records and the time of the feed's last update."""
     max_bytes = source.max_megabytes * 1024 * 1024
-    content = download_feed(source.endpoint, cache_directory, max_bytes=max_bytes).content
+    content = download_feed(source.endpoint, cache_directory, max_bytes=max_bytes)
     match source.format:
         case WzdxFormat():
             # Road works stay the same for days, so each successful poll confirms them.
@@ -62,13 +62,13 @@ def _fetch_sites(
         if now - fetched_at < SITE_TABLE_MAX_AGE_SECONDS:
             return sites
     try:
-        download = download_feed(
+        content = download_feed(
             endpoint,
             cache_directory,
             max_bytes=max_bytes,
             timeout_seconds=SITE_TABLE_TIMEOUT_SECONDS,
         )
-        sites = read_datex_sites(download.content)
+        sites = read_datex_sites(content)
     except FeedError as error:
         raise FeedError(f"site table: {error}") from error
     write_file_atomically(path, STORED_SITES_ADAPTER.dump_json((now, sites)))

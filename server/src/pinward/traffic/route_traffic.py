@@ -39,7 +39,7 @@ def _list_stretches(
     stretches: list[CongestedStretch] = []
     for edge in edges:
         level = _classify_congestion(edge, speeds.get(edge.edge_id))
-        # The traced shape can have one more point than the route when that ends at a junction.
+        # When the exact edge walk fails, map matching can return more points than the route has.
         start_index, end_index = edge.start_index, min(edge.end_index, last_index)
         if level is None or start_index >= end_index:
             continue

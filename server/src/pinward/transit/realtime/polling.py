@@ -55,7 +55,7 @@ def poll_source(
         raise FeedError(f"region {region.name!r} has no timetable; import it with --gtfs")
     feed_index = _find_feed_index(store.timetable.catalog.feeds, source.feed_name)
     cache_directory = open_source_store(region).get_directory(source_name)
-    message = parse_message(download_feed(source.endpoint, cache_directory).content)
+    message = parse_message(download_feed(source.endpoint, cache_directory))
     poll_time = int(now.timestamp())
     # The producer's timestamp exposes a feed that is still served but no longer updated.
     timestamp = min(message.header.timestamp or poll_time, poll_time)
