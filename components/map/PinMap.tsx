@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { useTripLines } from '@/hooks/directions/useTripLines';
 import { usePins } from '@/hooks/usePins';
 import { buildClusterIndex, resolveMarkerTarget, selectVisibleMarkers } from '@/lib/pins/clusters';
 import type { Point } from '@/types/geo';
@@ -30,6 +31,7 @@ export function PinMap({
   onLongPress,
 }: Props): ReactElement {
   const pins = usePins();
+  const tripLines = useTripLines();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [overlappingPins, setOverlappingPins] = useState<Pin[] | null>(null);
   const clusterIndex = useMemo(() => buildClusterIndex(pins), [pins]);
@@ -53,6 +55,7 @@ export function PinMap({
         camera={camera}
         insets={insets}
         markers={markers}
+        lines={tripLines}
         onViewportChange={setViewport}
         onUserGesture={() => onCameraChange(camera)}
         onMarkerPress={handleMarkerPress}
