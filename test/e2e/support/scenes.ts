@@ -22,7 +22,10 @@ export async function captureScene(phone: Phone, name: string) {
     await phone.page.waitForTimeout(LAYOUT_DELAY_MS);
     await phone.waitForMaps();
     images.push(
-      await phone.screen.screenshot({ path: `screenshots/${name}.${theme}.${size}.png` }),
+      await phone.screen.screenshot({
+        path: `screenshots/${name}.${theme}.${size}.png`,
+        style: '#phone { border-radius: 0 !important }',
+      }),
     );
   }
   await phone.page.emulateMedia({ colorScheme: 'light' });
