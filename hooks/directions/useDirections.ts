@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { findDetour, selectFasterOptions } from '@/lib/routes/detour';
 import { SECOND_MS, toTimestamp } from '@/lib/time';
@@ -6,8 +6,10 @@ import type { Destination } from '@/types/destination';
 import type { Detour, RouteOption } from '@/types/route';
 import type { TravelMode } from '@/types/travel';
 
+import { useIsScreenVisible } from '../useEnvironment';
 import { useNow } from '../useNow';
 import { useServices } from '../useServices';
+import { useStores } from '../useStores';
 import { type FollowedRoute, useFollowedRoute } from './useFollowedRoute';
 
 const CLOCK_INTERVAL_MS = 15 * SECOND_MS;
@@ -24,6 +26,17 @@ export type Directions = Omit<FollowedRoute, 'followOption'> & {
   dismissDetour: () => void;
 };
 
+/** A short trip ends before its route expires, which would leave its whole ETA on the screen. */
+function useRefreshOnArrival(refresh: () => void): void {
+  const { trip } = useStores();
+  const isVisible = useIsScreenVisible();
+  const refreshRoute = useEffectEvent(refresh);
+  useEffect(() => {
+    if (!isVisible) return;
+    return trip.subscribe(({ arrival }) => arrival && refreshRoute());
+  }, [isVisible, trip]);
+}
+
 export function useDirections(destination: Destination, mode: TravelMode): Directions {
   const { haptics } = useServices();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
@@ -36,7 +49,8 @@ export function useDirections(destination: Destination, mode: TravelMode): Direc
     [departAtMs, destination, mode],
   );
   const { followOption, ...followedRoute } = useFollowedRoute(query);
-  const { selection, isStale } = followedRoute;
+  const { selection, isStale, refresh } = followedRoute;
+  useRefreshOnArrival(refresh);
 
   function dismissOptionsFasterThan(option: RouteOption): void {
     if (mode !== 'drive' || !selection) return;

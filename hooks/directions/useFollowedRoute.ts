@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { isSamePoint } from '@/lib/geo';
-import { resolveSelection } from '@/lib/routes/selection';
+import { buildFixedSelection, resolveSelection } from '@/lib/routes/selection';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { isOffRoute } from '@/lib/trip/progress';
 import type { RouteOption, RouteQuery, RouteSelection } from '@/types/route';

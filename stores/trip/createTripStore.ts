@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { STORAGE_KEYS } from '@/constants/storageKeys';
-import { hasArrived } from '@/lib/arrival';
+import { hasFinishedTrip } from '@/lib/arrival';
 import { getTripTimeoutMs } from '@/lib/trip/timeout';
 import type { Services } from '@/services/Services';
 import type { PositionFix } from '@/types/geo';
@@ -79,9 +79,8 @@ export function createTripStore({
     if (!trip) return setBackgroundUpdates(false);
     if (Date.now() >= trip.expiresAtMs) return endTrip(null);
 
-    const { destination, mode, startedAtMs } = trip;
-    // The system may first deliver a cached fix, taken at the destination before the trip.
-    if (fixes.some((fix) => fix.timestampMs >= startedAtMs && hasArrived(fix, destination, mode))) {
+    if (fixes.some((fix) => hasFinishedTrip(fix, trip))) {
+      const { destination, mode } = trip;
       haptics.playHaptic('success');
       await endTrip({ destination, mode, arrivedAtMs: Date.now() });
     }

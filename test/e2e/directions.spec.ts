@@ -21,7 +21,7 @@ test('saves a pin with its address, finds it, and walks back to it', async ({ op
   await expect(steps.last()).toContainText('destination');
 
   await app.getByRole('button', { name: 'Start' }).click();
-  await app.getByRole('button', { name: 'Continue' }).click();
+  await app.getByRole('button', { name: 'Continue', exact: true }).click();
 
   await expect(phone.openedUrls).toHaveText([/destination=60\.16852,24\.94961&mode=walking/]);
   await expect(app.getByRole('button', { name: 'Stop' })).toBeVisible();

@@ -1,10 +1,7 @@
-import { openDirections } from './support/directions';
-import { API_URL } from './support/environment';
+import { clearTraffic, openDirections } from './support/directions';
 import { expect, test } from './support/fixtures';
 
-test.afterEach(async ({ request }) => {
-  await request.post(`${API_URL}/dev/traffic`, { data: { condition: 'clear' } });
-});
+test.afterEach(({ request }) => clearTraffic(request));
 
 test('congestion from a feed raises the ETA and offers a detour', async ({ openPhone }) => {
   const phone = await openPhone({ pins: [{ name: 'Our flat', lat: 60.17535, lon: 24.9505 }] });

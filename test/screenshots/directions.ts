@@ -1,5 +1,5 @@
-import { openDirections } from '../e2e/support/directions';
-import { expect } from '../e2e/support/fixtures';
+import { clearTraffic, openDirections } from '../e2e/support/directions';
+import { expect, test } from '../e2e/support/fixtures';
 import { captureScene, defineScene } from '../e2e/support/scenes';
 
 defineScene('directions-walk', { pins: 'sample' }, async (phone) => {
@@ -7,18 +7,20 @@ defineScene('directions-walk', { pins: 'sample' }, async (phone) => {
   await expect(phone.app.getByRole('group', { name: 'Steps' })).toBeVisible();
 });
 
-defineScene('directions-drive', { pins: 'sample' }, async (phone) => {
-  const { app } = phone;
-  await openDirections(phone, 'Our flat', 'Drive');
-  await expect(app.getByRole('group', { name: 'Steps' })).toBeVisible();
-  await phone.selectOption('Shown route', 'congested');
-  await expect(app.getByText(/min faster/)).toBeVisible();
-  await captureScene(phone, 'directions-detour');
-  await phone.selectOption('Shown route', 'closed');
-  await expect(app.getByText('Road closed ahead')).toBeVisible();
-  await captureScene(phone, 'directions-closed');
-  await phone.selectOption('Shown route', 'clear');
-  await expect(app.getByText('Road closed ahead')).toBeHidden();
+test.describe('traffic', () => {
+  test.afterEach(({ request }) => clearTraffic(request));
+
+  defineScene('directions-closed', { pins: 'sample' }, async (phone) => {
+    const { app } = phone;
+    await openDirections(phone, 'Our flat', 'Drive');
+    await expect(app.getByRole('group', { name: 'Steps' })).toBeVisible();
+    await captureScene(phone, 'directions-drive');
+    await phone.selectOption('Shown route', 'congested');
+    await expect(app.getByText(/min faster/)).toBeVisible();
+    await captureScene(phone, 'directions-detour');
+    await phone.selectOption('Shown route', 'closed');
+    await expect(app.getByText('Road closed ahead')).toBeVisible();
+  });
 });
 
 defineScene('directions-departures', { pins: 'sample' }, async (phone) => {
@@ -65,7 +67,7 @@ defineScene(
     await openDirections(phone, 'Senate Square', 'Drive');
     await expect(app.getByRole('group', { name: 'Steps' })).toBeVisible();
     await app.getByRole('button', { name: 'Start' }).click();
-    await app.getByRole('button', { name: 'Continue' }).click();
+    await app.getByRole('button', { name: 'Continue', exact: true }).click();
     await captureScene(phone, 'trip-directions');
     await app.getByRole('button', { name: 'Back' }).click();
     await app.getByRole('tab', { name: 'Map' }).click();

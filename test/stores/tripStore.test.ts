@@ -41,6 +41,21 @@ it.each([{ accuracyMeters: 200 }, { timestampMs: NOW_MS - 1 }])(
   },
 );
 
+it.each([
+  ['drive', false],
+  ['walk', true],
+] as const)(
+  'at the end of a %s route 200 m short of the pin, tracking is %s',
+  async (mode, isExpected) => {
+    const destination = { ...DESTINATION, ...buildPointNorth(1000) };
+    await store.startTrip({ ...PLAN, destination, mode }, true);
+
+    await services.backgroundLocation.emitFix(buildPointNorth(800));
+
+    expect(isTracking()).toBe(isExpected);
+  },
+);
+
 it('starts a trip when background location is refused', async () => {
   services.backgroundLocation.startUpdates = () => Promise.reject(new Error('Not allowed'));
 

@@ -112,6 +112,17 @@ it('opens Save Pin for a car from the arrival of a drive', async () => {
   expect(screen.getByRole('radio', { name: 'Car', checked: true })).toBeVisible();
 });
 
+it('replaces the route on arrival', async () => {
+  const { location, routing } = await renderDirections('Walk', ({ location }) =>
+    location.setFix(buildPointNorth(500)),
+  );
+  await pressControl('Start');
+
+  await performAction(() => location.setFix(buildPointNorth(790)));
+
+  expect(routing.routeRequests.at(-1)).toMatchObject({ from: buildPointNorth(790), mode: 'walk' });
+});
+
 it('ends a trip at its timeout when no fix arrives', async () => {
   const { backgroundLocation, lifecycle } = await renderDirections('Walk');
   await pressControl('Start');

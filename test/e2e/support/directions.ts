@@ -1,3 +1,6 @@
+import type { APIRequestContext } from '@playwright/test';
+
+import { API_URL } from './environment';
 import type { Phone } from './Phone';
 
 /** Opens Directions from the Pins list. */
@@ -10,4 +13,9 @@ export async function openDirections(
   await app.getByLabel('Search pins').fill(pinName);
   await app.getByRole('button', { name: `Go to ${pinName}` }).click();
   await app.getByRole('radio', { name: new RegExp(`^${mode}`) }).click();
+}
+
+/** Simulated traffic is shared by every client of the dev server. */
+export async function clearTraffic(request: APIRequestContext) {
+  await request.post(`${API_URL}/dev/traffic`, { data: { condition: 'clear' } });
 }
