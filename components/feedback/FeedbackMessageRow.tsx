@@ -47,7 +47,12 @@ function UnsentMessageFooter({ message, onEdit }: Props): ReactElement {
       {hasFailed && (
         <IconButton variant="inset" icon="pencil" label="Edit message" onPress={onEdit} />
       )}
-      <IconButton variant="inset" icon="delete" label="Delete message" onPress={confirmDelete} />
+      <IconButton
+        variant="inset"
+        icon="delete"
+        label="Delete message"
+        onPress={() => void confirmDelete()}
+      />
     </View>
   );
 }

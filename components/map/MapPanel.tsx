@@ -36,8 +36,8 @@ export function MapPanel({ onPinHere, ...quickNavProps }: Props): ReactElement {
           label="Meet Me Here"
           isDisabled={isDisabled}
           isBusy={isLocating}
-          onPress={sharePosition}
-          style={tw`flex-1 px-1`}
+          onPress={() => void sharePosition()}
+          style={[tw`flex-1 px-1`, hasLargeText && { flexGrow: 1.5 }]}
         />
       </View>
     </Card>

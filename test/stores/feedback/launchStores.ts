@@ -1,0 +1,28 @@
+import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import { createStores } from '@/stores/createStores';
+
+import { NOW_MS } from '../../support/builders';
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW_MS });
+  // Removes the jitter from retry delays.
+  jest.spyOn(Math, 'random').mockReturnValue(0);
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.restoreAllMocks();
+});
+
+/** Starts both queues as the app does. Pass the services of an earlier launch to keep its storage. */
+export async function launchStores(services = createFakeServices()) {
+  const stores = createStores(services);
+  await stores.feedback.load();
+  const subscriptions = [
+    stores.environment.startWatching(),
+    stores.feedback.startDelivery(),
+    stores.crashReports.startReporting(),
+  ];
+  await jest.advanceTimersByTimeAsync(0);
+  return { services, stores, stopApp: () => subscriptions.forEach((unsubscribe) => unsubscribe()) };
+}
