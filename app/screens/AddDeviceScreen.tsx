@@ -33,10 +33,12 @@ export function AddDeviceScreen({ navigation }: ScreenProps<'AddDevice'>): React
       onBack={navigation.goBack}
       footer={newDevice && <Button label="Done" onPress={navigation.goBack} />}
     >
-      <AppText color="textSecondary">
-        Scan this with your other phone's camera. Your pins will stay the same on both, with no
-        account.
-      </AppText>
+      {!newDevice && (
+        <AppText color="textSecondary">
+          Scan this with your other phone's camera. Your pins will stay the same on both, with no
+          account.
+        </AppText>
+      )}
       <Card style={tw`min-h-88 justify-center px-3 py-5`}>
         {newDevice ? (
           <CardMessage
@@ -49,6 +51,11 @@ export function AddDeviceScreen({ navigation }: ScreenProps<'AddDevice'>): React
           <PairingCode />
         )}
       </Card>
+      {!newDevice && (
+        <AppText variant="caption" color="textSecondary" style={tw`-mt-3.5`}>
+          The other device needs Pinward. To type the code there, open Settings, then Devices.
+        </AppText>
+      )}
       <LinkedDeviceList />
     </ScrollScreen>
   );

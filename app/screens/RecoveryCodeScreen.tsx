@@ -47,8 +47,8 @@ export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>):
   return (
     <ScrollScreen title="Recovery code" onBack={navigation.goBack} footer={footer}>
       <AppText color="textSecondary">
-        If you lose your phone, this code brings your pins back on a new one. There is no account to
-        reset.
+        Pinward has no accounts. If you lose your phone, this code brings your pins back on a new
+        one.
       </AppText>
       {error ? <InlineMessage tone="error" message={describeError(error)} /> : null}
       <RecoveryCodeCard code={code} createdAt={createdAt} />

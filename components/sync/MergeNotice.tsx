@@ -15,7 +15,7 @@ export function MergeNotice(): ReactElement {
       <ListRow
         icon="call-merge"
         label="Both devices' pins will be merged"
-        description="No pin is removed, and from then on they stay in sync."
+        description="From then on they stay in sync."
       />
       <ListRow
         icon="shield-alert-outline"

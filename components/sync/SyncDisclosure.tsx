@@ -7,7 +7,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { SwitchRow } from '../ui/SwitchRow';
 
 const DISCLOSURE =
-  "Sync keeps your pins, with their names, notes and dates, plus Home, Work and this device's model on Pinward's server, without an account. With sync off, none of that is uploaded.";
+  "Sync stores your pins (positions, names, notes and dates), Home, Work and this device's model on Pinward's server, with no account. With sync off, no name or note is uploaded.";
 
 /** The sync switch, with what it uploads. */
 export function SyncDisclosure(): ReactElement {

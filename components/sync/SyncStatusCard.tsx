@@ -68,7 +68,7 @@ export function SyncStatusCard(): ReactElement {
           <View style={tw`flex-1 flex-row flex-wrap gap-y-2`}>
             <StatusFigure label="Last sync" value={lastSync} />
             <StatusFigure
-              label="Not synced"
+              label="Left to sync"
               value={unsyncedCount === 0 ? 'Nothing' : formatCount(unsyncedCount, 'change')}
             />
           </View>

@@ -16,7 +16,7 @@ export type SyncProgress = {
 };
 
 export const SYNC_STATUS_TEXTS = {
-  off: { title: 'Sync is off', message: 'Your pins stay on this device only.' },
+  off: { title: 'Sync is off', message: 'Changes stay on this device.' },
   revoked: {
     title: 'Sync is off',
     message:

@@ -8,9 +8,9 @@ import {
   zPairingCodeResponse,
   zRecoveryCodeResponse,
   zRegistrationResponse,
-  zSyncResponse,
 } from '../api/generated/zod.gen';
 import { openNoticeSocket } from './openNoticeSocket';
+import { parseSyncResponse } from './parseSyncResponse';
 import type { SyncService } from './SyncService';
 
 // A full snapshot can be several megabytes, which a slow link cannot load in the default timeout.
@@ -28,7 +28,7 @@ export function createHttpSyncService(client: ApiClient): SyncService {
 
     async syncRecords(auth, body) {
       const { data } = await api.syncRecords({ client, auth, body, timeout: BULK_TIMEOUT_MS });
-      return zSyncResponse.parse(data);
+      return parseSyncResponse(data);
     },
 
     async listDevices(auth) {

@@ -89,6 +89,16 @@ describe('Add a device', () => {
     expect(screen.getByText('Pixel Tablet is linked')).toBeVisible();
   });
 
+  it('gets the pins of the new device without a WebSocket', async () => {
+    const services = await openDevices();
+    services.sync.sockets.clear();
+
+    await linkTablet(services);
+    await advanceTime(6 * SECOND_MS);
+
+    expect(await readPins(services)).toMatchObject([{ name: 'Gym' }]);
+  });
+
   it('offers a new code after 5 minutes', async () => {
     await openDevices();
     await pressControl('Add a device');

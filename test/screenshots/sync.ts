@@ -24,6 +24,16 @@ test('pairing', async ({ openPhone }) => {
 
 defineScene('devices-offline', { pins: 'sample', isOnline: false }, openDevices);
 
+test('large text', async ({ openPhone }) => {
+  const phone = await openPhone({ textSize: '200%' });
+  await openDevices(phone);
+  await captureScene(phone, 'devices-large-text');
+
+  await pressButton(phone, 'Add a device');
+  await phone.app.getByText(/^Expires in/).scrollIntoViewIfNeeded();
+  await captureScene(phone, 'add-device-large-text');
+});
+
 defineScene('recovery-code', {}, async (phone) => {
   await openDevices(phone);
   await pressButton(phone, 'Recovery code, Not created');

@@ -44,6 +44,19 @@ it('accepts a name of 60 emoji in a response', async () => {
   ).resolves.toEqual(response);
 });
 
+it('lets a timer run while it validates a large snapshot', async () => {
+  const response = buildResponse({
+    pins: Array.from({ length: 1001 }, () => toWirePin(buildPin())),
+  });
+  const timerCallback = jest.fn();
+  setTimeout(timerCallback);
+
+  const result = await createService(200, response).sync.syncRecords('secret', { pins: [] });
+
+  expect(timerCallback).toHaveBeenCalled();
+  expect(result).toEqual(response);
+});
+
 it('unlinks a device by its id', async () => {
   const { requests, sync } = createService(204);
 
