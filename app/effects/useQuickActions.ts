@@ -10,8 +10,12 @@ import { useStores } from '@/hooks/useStores';
 import { buildPinEdit } from '@/lib/pins/form';
 import { isLivePin, toDestination } from '@/lib/pins/records';
 import { PIN_HERE_ACTION_ID, VIEW_PINS_ACTION_ID } from '@/lib/quickActions';
+import { SECOND_MS } from '@/lib/time';
 
 import { useRootNavigation } from '../navigation/useRootNavigation';
+
+const PROGRESS_DELAY_MS = 2 * SECOND_MS;
+const PROGRESS_TOAST = { message: 'Keep Pinward open until it finds your position.' };
 
 /** Publishes the app icon's quick actions, and performs each invocation once. */
 export function useQuickActions(): void {
@@ -26,7 +30,9 @@ export function useQuickActions(): void {
   async function saveCurrentPosition(): Promise<void> {
     // The invocation can precede the foreground event, which would refresh the access.
     await location.refreshAccess();
+    const progressTimer = setTimeout(() => toasts.showToast(PROGRESS_TOAST), PROGRESS_DELAY_MS);
     const position = await acquirePosition();
+    clearTimeout(progressTimer);
     if (!position) return;
     const edit = buildPinEdit({ type: 'other', name: '', note: '' }, position.fix, null);
     const { id: pinId } = await savePin(edit, null);

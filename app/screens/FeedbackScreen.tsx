@@ -34,7 +34,7 @@ export function FeedbackScreen({ navigation, route }: ScreenProps<'Feedback'>): 
       onBack={navigation.goBack}
       footer={
         <>
-          {form.writeError !== null && <InlineMessage tone="error" message={form.writeError} />}
+          {form.submitError !== null && <InlineMessage tone="error" message={form.submitError} />}
           <Button icon="send" label="Send" isBusy={form.isSubmitting} onPress={submitForm} />
         </>
       }

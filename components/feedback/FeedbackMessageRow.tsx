@@ -42,7 +42,9 @@ function UnsentMessageFooter({ message, onEdit }: Props): ReactElement {
   return (
     <View style={tw`flex-row items-center gap-2`}>
       <AppText variant="caption" color={STATUS_COLORS[message.status]} style={tw`flex-1`}>
-        {hasFailed ? "We couldn't accept this. Edit it and send it again." : queuedText}
+        {hasFailed
+          ? 'Not accepted. Check any email address or screenshot, then send it again.'
+          : queuedText}
       </AppText>
       {hasFailed && (
         <IconButton variant="inset" icon="pencil" label="Edit message" onPress={onEdit} />

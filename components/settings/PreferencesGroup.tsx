@@ -10,7 +10,7 @@ import { type Segment, SegmentedControl } from '../ui/SegmentedControl';
 import { ControlRow } from './ControlRow';
 
 const APPEARANCE_SEGMENTS: Segment<Appearance>[] = [
-  { value: 'system', label: 'System', icon: 'theme-light-dark' },
+  { value: 'system', label: 'System', icon: 'circle-half-full' },
   { value: 'light', label: 'Light', icon: 'white-balance-sunny' },
   { value: 'dark', label: 'Dark', icon: 'weather-night' },
 ];

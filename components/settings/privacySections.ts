@@ -2,7 +2,7 @@ import type { InfoRowContent } from './InfoRow';
 
 type PrivacySection = { title: string; rows: readonly InfoRowContent[] };
 
-/** Keep in step with docs/privacy.md, which names the code behind each statement. */
+/** Keep in step with docs/privacy.md. */
 export function buildPrivacySections(mapProvider: string): PrivacySection[] {
   return [
     {
@@ -35,7 +35,7 @@ export function buildPrivacySections(mapProvider: string): PrivacySection[] {
           icon: 'sync',
           color: 'pinTypeCar',
           title: 'Sync',
-          body: "With sync on, the server stores your pins with their names, notes and dates, Home, Work, and each device's model and last sync time, under a random key. This is not end-to-end encrypted. Turning sync off stops uploads; Delete my synced data, in Devices, erases the copy.",
+          body: "With sync on, the server stores your pins with their positions, names, notes and dates, Home, Work, and each device's model and last sync time, under a random key. This is not end-to-end encrypted. Turning sync off stops uploads; Delete my synced data, in Devices, erases the copy.",
         },
         {
           icon: 'message-text',
@@ -53,7 +53,7 @@ export function buildPrivacySections(mapProvider: string): PrivacySection[] {
           icon: 'speedometer',
           color: 'pinTypeCar',
           title: 'Limits against abuse',
-          body: "Like any server, ours sees your IP address. It counts requests under a hash of that address, or of this install's random number, for up to an hour. Neither is stored with your pins or messages.",
+          body: "Like any server, ours sees your IP address. For up to an hour it counts requests under a hash of that address, this install's random number or its sync key. The address and the number are not stored with your pins or messages.",
         },
       ],
     },

@@ -17,7 +17,8 @@ export type FeedbackForm = {
   draft: FeedbackDraft;
   /** Null until the first submit. */
   errors: DraftErrors | null;
-  writeError: string | null;
+  /** Shown beside the submit button, since a field's error may be scrolled out of view. */
+  submitError: string | null;
   diagnostics: string;
   hasUnsavedInput: boolean;
   isSubmitting: boolean;
@@ -35,6 +36,7 @@ export function useFeedbackForm(failedMessage: FeedbackMessage | undefined): Fee
   const [messageId] = useState(() => device.createUuid());
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const errors = validateDraft(draft);
+  const isValid = errors.text === null && errors.replyTo === null;
   const diagnostics = formatDiagnostics({
     ...device,
     locationAccess: useLocationAccess(),
@@ -51,15 +53,15 @@ export function useFeedbackForm(failedMessage: FeedbackMessage | undefined): Fee
     draft,
     diagnostics,
     errors: wasSubmitted ? errors : null,
-    writeError: error && describeWriteError(error),
+    submitError:
+      wasSubmitted && !isValid ? 'Check the marked fields.' : error && describeWriteError(error),
     hasUnsavedInput: !isSuccess && hasNewContent(draft, initialDraft),
     isSubmitting: isPending,
     isQueued: isSuccess,
     updateDraft: (changes) => setDraft((currentDraft) => ({ ...currentDraft, ...changes })),
     submitDraft() {
       setWasSubmitted(true);
-      if (errors.text || errors.replyTo) return;
-      mutate(createFeedbackMessage(messageId, draft, diagnostics, Date.now()));
+      if (isValid) mutate(createFeedbackMessage(messageId, draft, diagnostics, Date.now()));
     },
   };
 }

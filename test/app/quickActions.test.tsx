@@ -102,6 +102,15 @@ describe('Pin here', () => {
     expect(screen.getByText('This position may be off by 300 m.')).toBeVisible();
   });
 
+  it('asks to keep the app open after 2 s without a fix', async () => {
+    await invokeOnWarmStart(PIN_HERE_ACTION_ID, ({ location }) => location.setFix(null));
+
+    await advanceTime(1999);
+    expect(screen.queryByText(/^Keep Pinward open/)).toBeNull();
+    await advanceTime(1);
+    expect(screen.getByText(/^Keep Pinward open/)).toBeVisible();
+  });
+
   it('explains that it needs location', async () => {
     await invokeOnWarmStart(PIN_HERE_ACTION_ID, ({ location }) => location.setAccess('denied'));
 

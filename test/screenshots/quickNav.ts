@@ -18,3 +18,4 @@ defineScene('quicknav-large-text', {
   routing: 'fixed',
   textSize: '200%',
 });
+defineScene('quicknav-loading', { pins: 'sample', fix: null });
