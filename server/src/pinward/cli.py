@@ -16,6 +16,9 @@ from pinward.traffic.commands import app as traffic_commands
 from pinward.transit.commands import app as realtime_commands
 from pinward.worker import run_worker
 
+# On a busy host, uvicorn's default of 5 s kills each process while it is still importing.
+PROCESS_RESPONSE_TIMEOUT_SECONDS = 60
+
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(region_commands)
 app.add_typer(realtime_commands)
@@ -43,6 +46,7 @@ def serve_api(
         host=host,
         port=port,
         workers=processes,
+        timeout_worker_healthcheck=PROCESS_RESPONSE_TIMEOUT_SECONDS,
         forwarded_allow_ips=settings.trusted_proxies,
         log_config=LOG_CONFIG,
         access_log=False,

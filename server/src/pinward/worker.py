@@ -2,10 +2,9 @@
 
 import logging.config
 import socket
-from pathlib import Path
-from tempfile import TemporaryDirectory
 
 from celery import Celery
+from celery.signals import setup_logging
 
 from pinward.logs import LOG_CONFIG
 from pinward.settings import Settings
@@ -33,28 +32,31 @@ def create_celery_app(settings: Settings) -> Celery:
             task: {"task": task, "schedule": interval, "options": {"expires": interval}}
             for task, interval in INTERVAL_SECONDS_BY_TASK.items()
         },
+        # The default scheduler stores run times in a file, which intervals this short do not need.
+        beat_scheduler="celery.beat:Scheduler",
         task_ignore_result=True,
         broker_connection_max_retries=None,
         worker_enable_remote_control=False,
-        worker_hijack_root_logger=False,
+        worker_pool="threads",
+        worker_concurrency=THREAD_COUNT,
     )
     return app
 
 
+@setup_logging.connect
+def configure_logging(**_options: object) -> None:
+    logging.config.dictConfig(LOG_CONFIG)
+
+
 def run_worker(settings: Settings) -> None:
     """Run the scheduler and the tasks until SIGINT or SIGTERM."""
-    logging.config.dictConfig(LOG_CONFIG)
-    with TemporaryDirectory() as schedule_directory:
-        create_celery_app(settings).worker_main(
-            [
-                "--quiet",
-                "worker",
-                "--pool=threads",
-                f"--concurrency={THREAD_COUNT}",
-                "--beat",
-                f"--schedule={Path(schedule_directory, 'schedule')}",
-                "--without-gossip",
-                "--without-mingle",
-                "--without-heartbeat",
-            ]
-        )
+    create_celery_app(settings).worker_main(
+        [
+            "--quiet",
+            "worker",
+            "--beat",
+            "--without-gossip",
+            "--without-mingle",
+            "--without-heartbeat",
+        ]
+    )
