@@ -22,6 +22,11 @@ const PAIR_PATTERNS = [
   /^([^,]+),([^,]+)$/,
 ];
 
+/** Converts only fullwidth forms: NFKC of the whole text would also rewrite º and ″. */
+function normalizeWidth(text: string): string {
+  return text.replace(/[\uFF01-\uFF5E]+/g, (match) => match.normalize('NFKC'));
+}
+
 /** Returns NaN unless `text` is unsigned degrees with optional minutes and seconds. */
 function parseSexagesimal(text: string): number {
   const [, degrees, minutes = 0, seconds = 0] = SEXAGESIMAL_PATTERN.exec(text) ?? [];
@@ -31,7 +36,7 @@ function parseSexagesimal(text: string): number {
 
 /** Returns NaN for any text that is not one angle on `axis`. */
 function parseAngle(text: string, axis: keyof Point): number {
-  const normalizedText = text.trim().replace(',', '.').replace(/^[−–]/, '-');
+  const normalizedText = normalizeWidth(text).trim().replace(',', '.').replace(/^[−–]/, '-');
   if (DECIMAL_PATTERN.test(normalizedText)) return Number(normalizedText);
 
   const [, prefix = '', magnitude = '', suffix = ''] =
@@ -57,7 +62,9 @@ export function parsePoint(latText: string, lonText: string): Point | null {
 /** The whole text must be a latitude and a longitude, so numbers in an address never match. */
 export function parseCoordinatePair(text: string): Point | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
-  const pairText = text.trim().replace(/^\((.*)\)$/, '$1');
+  const pairText = normalizeWidth(text)
+    .trim()
+    .replace(/^\((.*)\)$/, '$1');
   for (const pattern of PAIR_PATTERNS) {
     const [, latText, lonText] = pattern.exec(pairText) ?? [];
     if (latText && lonText) return parsePoint(latText, lonText);
@@ -68,5 +75,5 @@ export function parseCoordinatePair(text: string): Point | null {
 /** For free text, where two integers such as "12, 34" are more likely house or room numbers. */
 export function parseFractionalPair(text: string): Point | null {
   const point = parseCoordinatePair(text);
-  return point && /\d[.°º]|\d,\d.*\d,\d/.test(text) ? point : null;
+  return point && /\d[.°º]|\d,\d.*\d,\d/.test(normalizeWidth(text)) ? point : null;
 }

@@ -34,7 +34,7 @@ export function CompassGuidance({ fix, destination, nowMs }: Props): ReactElemen
       ? ` · accurate to ${formatDistance(fix.accuracyMeters, unitSystem)}`
       : '';
   const spokenText = `${direction}, ${formatDistance(distanceMeters, unitSystem)}`;
-  useSpokenGuidance(spokenText);
+  useSpokenGuidance(heading || isUnavailable ? spokenText : null);
 
   return (
     <>

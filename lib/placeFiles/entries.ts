@@ -10,7 +10,7 @@ import type { Fields } from './fields';
 
 const WKT_POINT_PATTERN = /^POINT\s*(?:Z\s*)?\(\s*(\S+)\s+([^\s)]+)/i;
 const WKT_SHAPE_PATTERN = /^(MULTI)?(LINESTRING|POLYGON)/i;
-const ISO_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT/;
+const ISO_TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\d[T ]/;
 
 const CATEGORY_PATTERNS: [PinType, RegExp][] = [
   ['hotel', /\b(hotel|hostel|motel|lodging|accommodation|guest ?house)s?\b/i],
@@ -71,9 +71,10 @@ export function buildEntry(fields: Fields): FileEntry {
     // Several apps repeat the name as the description, or the description as the comment.
     note: uniq(fields.note ?? [])
       .filter((text) => text !== name)
-      .join('\n'),
+      .join('\n')
+      .replace(/\r\n?/g, '\n'),
     address: fields.address?.[0] ?? '',
-    createdAtMs: Date.parse(timestamp ?? '') || null,
+    createdAtMs: Date.parse(timestamp?.replace(' ', 'T') ?? '') || null,
   };
 }
 

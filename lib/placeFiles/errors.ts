@@ -13,6 +13,7 @@ const USER_MESSAGES = {
   no_coordinate_columns:
     'That file has no coordinate columns. Add a header row that names them Latitude and Longitude.',
   unbalanced_quote: 'A quotation mark in that file is unclosed or out of place.',
+  invalid_json: "That file is incomplete or isn't valid JSON. Export or download it again.",
   damaged: 'That file is damaged or incomplete. Export or download it again.',
   newer_version: 'That file is from a newer version of Pinward. Update the app to import it.',
 };

@@ -28,7 +28,7 @@ const FIELD_NAMES_BY_ALIAS = new Map(
 export function findFieldName(key: string): FieldName | undefined {
   return (
     FIELD_NAMES_BY_ALIAS.get(key) ??
-    FIELD_NAMES_BY_ALIAS.get(key.toLowerCase().replace(/[([].*|[\s_.,:/"'*#-]/g, ''))
+    FIELD_NAMES_BY_ALIAS.get(key.toLowerCase().replace(/[([][^()[\]]*[)\]]|[\s_.,:/"'*#-]/g, ''))
   );
 }
 

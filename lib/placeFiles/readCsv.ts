@@ -3,11 +3,11 @@ import Papa from 'papaparse';
 
 import type { FileEntry, PlaceFile } from '@/types/placeFile';
 
-import { mapInTimeSlices, type TaskOptions } from '../timeSlicing';
+import { mapInTimeSlices, scaleProgress, type TaskOptions } from '../timeSlicing';
+import { parseCsvRows } from './csvRows';
 import { buildEntry, isRejectedEntry, rejectEntry } from './entries';
 import { PlaceFileError } from './errors';
 import { addFieldValue, type FieldName, type Fields, findFieldName } from './fields';
-import { MAX_ENTRY_COUNT } from './limits';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
@@ -65,18 +65,7 @@ function isBlankRow(cells: string[]): boolean {
 export async function readCsv(rawText: string, options: TaskOptions): Promise<PlaceFile> {
   const text = rawText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
-  const {
-    data: rows,
-    errors,
-    meta,
-  } = Papa.parse<string[]>(text, {
-    delimiter: header.delimiter,
-    newline: '\n',
-    preview: MAX_ENTRY_COUNT + HEADER_SEARCH_ROW_COUNT,
-  });
-  if (meta.truncated) throw new PlaceFileError('too_many_entries');
-  // After a stray quote, the parser merges the following rows into one cell.
-  if (errors[0]) throw new PlaceFileError('unbalanced_quote', (errors[0].row ?? 0) + 1);
+  const rows = await parseCsvRows(text, header.delimiter, scaleProgress(options, 0, 0.3));
 
   const entries = await mapInTimeSlices(
     rows,
@@ -85,7 +74,7 @@ export async function readCsv(rawText: string, options: TaskOptions): Promise<Pl
       const entry = readRow(cells, header);
       return isRejectedEntry(entry) ? { ...entry, rowNumber: rowIndex + 1 } : entry;
     },
-    options,
+    scaleProgress(options, 0.3, 1),
   );
   return { format: 'CSV', entries: compact(entries) };
 }

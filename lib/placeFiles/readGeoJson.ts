@@ -22,7 +22,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new PlaceFileError('damaged');
+    throw new PlaceFileError('invalid_json');
   }
 }
 
