@@ -92,3 +92,12 @@ def test_feeds_with_the_same_ids_stay_apart_and_connect_on_foot(client, import_f
 
     assert [leg["lineName"] for leg in legs] == ["7", "", "615"]
     assert [item["lineName"] for item in request_departures(client, "A", "feed2")] == ["615"]
+
+
+def test_destination_beside_a_stop_without_a_street_is_reached(client, import_feeds):
+    feed = build_feed("A 08:10, Pier 08:15")
+    feed["stops.txt"].append(build_stop("Pier", (3300, 1000)))
+    import_feeds(feed)
+
+    assert summarize_rides(request_route(client, "A", (3330, 1000))) == "A 08:10 > Pier 08:15"
+    assert request_route(client, "A", (3400, 1000))["code"] == "no_transit_route"

@@ -13,6 +13,7 @@ from pinward.transit.geometry import Points, measure_path
 WALK_METERS_PER_SECOND = 5.1 / 3.6
 """Valhalla's default walking speed."""
 MAX_STOP_SNAP_METERS = 100
+MAX_UNMAPPED_WALK_METERS = 50
 MIN_REACHABLE_NODES = 100
 """Valhalla's maximum. Its default snaps to enclosed footways, such as those of a shopping mall."""
 
@@ -51,8 +52,8 @@ class WalkRouter:
         }
         try:
             (trip,) = request_trips(self._region, request)
-        except ApiError:
-            return None
+        except ApiError as error:
+            return _find_unmapped_walk(start, end) if error.code == "outside_coverage" else None
         # use_ferry only discourages the map's ferry routes, which have no timetable.
         if trip["summary"].get("has_ferry"):
             return None
@@ -60,6 +61,15 @@ class WalkRouter:
         path = np.vstack([start, street_path, end])
         snap_meters = max(measure_path(path) - trip["summary"]["length"] * 1000, 0)
         return Walk(round(trip["summary"]["time"] + snap_meters / WALK_METERS_PER_SECOND), path)
+
+
+def _find_unmapped_walk(start: Points, end: Points) -> Walk | None:
+    """Connect a point to a stop right beside it where the map has no street, as on a pier."""
+    path = np.vstack([start, end])
+    meters = measure_path(path)
+    if meters > MAX_UNMAPPED_WALK_METERS:
+        return None
+    return Walk(round(meters / WALK_METERS_PER_SECOND), path)
 
 
 def _build_location(point: Points, snap_meters: int) -> ValhallaRequest:

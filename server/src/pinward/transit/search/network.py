@@ -10,6 +10,8 @@ from pinward.transit.schedule import Route
 from pinward.transit.timetable import Records
 
 type Integers = NDArray[np.int32]
+type Indices = NDArray[np.uint32]
+"""Unsigned, which spares compiled code the check for a negative index."""
 
 
 class Network(NamedTuple):
@@ -20,18 +22,19 @@ class Network(NamedTuple):
 
     route_slot_offsets: Integers
     route_run_counts: Integers
-    slot_routes: Integers
-    slot_stops: Integers
+    slot_routes: Indices
+    slot_stops: Indices
     slot_can_board: NDArray[np.bool_]
     slot_can_alight: NDArray[np.bool_]
     route_time_offsets: Integers
     times: Integers
     """Indexed [route_time_offsets[route] + run * stop count + position, ARRIVAL or DEPARTURE]."""
-    stop_boarding_offsets: Integers
-    boarding_slots: Integers
+    stop_slot_offsets: Integers
+    stop_slots: Indices
     stop_transfer_offsets: Integers
-    transfer_stops: Integers
+    transfer_stops: Indices
     transfer_seconds: Integers
+    """Ascending for each stop."""
 
 
 def build_network(routes: Sequence[Route], transfers: Records, stop_count: int) -> Network:
@@ -41,22 +44,21 @@ def build_network(routes: Sequence[Route], transfers: Records, stop_count: int) 
     is_served = _join_arrays((route.is_served for route in routes), np.bool_)
     can_board = is_served & _join_arrays((route.can_board for route in routes), np.bool_)
     can_alight = is_served & _join_arrays((route.can_alight for route in routes), np.bool_)
-    boarding_slots = np.flatnonzero(can_board).astype(np.int32)
-    boarding_stops = slot_stops[boarding_slots]
+    transfers = transfers[np.lexsort((transfers["seconds"], transfers["from_stop"]))]
     transfer_counts = np.bincount(transfers["from_stop"], minlength=stop_count)
     return Network(
         route_slot_offsets=_compute_offsets(slot_counts),
         route_run_counts=run_counts,
-        slot_routes=np.arange(len(routes), dtype=np.int32).repeat(slot_counts),
-        slot_stops=slot_stops,
+        slot_routes=np.arange(len(routes), dtype=np.uint32).repeat(slot_counts),
+        slot_stops=slot_stops.astype(np.uint32),
         slot_can_board=can_board,
         slot_can_alight=can_alight,
         route_time_offsets=_compute_offsets(slot_counts * run_counts),
         times=_join_arrays((route.times.ravel() for route in routes), np.int32).reshape(-1, 2),
-        stop_boarding_offsets=_compute_offsets(np.bincount(boarding_stops, minlength=stop_count)),
-        boarding_slots=boarding_slots[np.argsort(boarding_stops, kind="stable")],
+        stop_slot_offsets=_compute_offsets(np.bincount(slot_stops, minlength=stop_count)),
+        stop_slots=np.argsort(slot_stops, kind="stable").astype(np.uint32),
         stop_transfer_offsets=_compute_offsets(transfer_counts),
-        transfer_stops=transfers["to_stop"].astype(np.int32),
+        transfer_stops=transfers["to_stop"].astype(np.uint32),
         transfer_seconds=transfers["seconds"].astype(np.int32),
     )
 

@@ -10,6 +10,7 @@ from typing import NamedTuple
 
 import numpy as np
 from numba import njit
+from numpy.typing import NDArray
 
 from pinward.transit.schedule import ARRIVAL, DEPARTURE
 from pinward.transit.search.interface import StopWalks
@@ -54,11 +55,14 @@ def search_rides(
         labels.ready_round[stop], labels.ready_walk[stop] = 0, access.seconds[index]
     for index, stop in enumerate(egress.stops):
         labels.egress_seconds[stop] = egress.seconds[index]
+    # Routes that pass an egress stop go first: they lower the deadline, which prunes the others.
+    _, egress_slots = _find_marked_slots(network, egress.stops)
+    routes = np.append(np.flatnonzero(egress_slots != NONE), np.flatnonzero(egress_slots == NONE))
     marked_stops = access.stops
     rides, row_count = np.empty((MAX_RIDES**2, 9), np.int32), 0
     for round_number in range(1, MAX_RIDES + 1):
         reached_stops, last_stop, deadline = _scan_routes(
-            network, labels, marked_stops, round_number, deadline
+            network, labels, routes, marked_stops, round_number, deadline
         )
         if last_stop != NONE:
             _trace_journey(network, labels, last_stop, rides[row_count : row_count + round_number])
@@ -86,13 +90,13 @@ def _create_labels(stop_count: int) -> Labels:
 
 @njit(cache=True)
 def _find_marked_slots(network: Network, marked_stops: Integers) -> tuple[Integers, Integers]:
-    """Return, for each route, the first and the last slot where a marked stop can board it."""
+    """Return, for each route, the first and the last slot that is at a marked stop."""
     first_slots = np.full(len(network.route_run_counts), UNREACHED, np.int32)
     last_slots = np.full(len(network.route_run_counts), NONE, np.int32)
-    offsets = network.stop_boarding_offsets
+    offsets = network.stop_slot_offsets
     for stop in marked_stops:
         for index in range(offsets[stop], offsets[stop + 1]):
-            slot = network.boarding_slots[index]
+            slot = network.stop_slots[index]
             route = network.slot_routes[slot]
             first_slots[route] = min(first_slots[route], slot)
             last_slots[route] = max(last_slots[route], slot)
@@ -101,24 +105,32 @@ def _find_marked_slots(network: Network, marked_stops: Integers) -> tuple[Intege
 
 @njit(cache=True)
 def _scan_routes(
-    network: Network, labels: Labels, marked_stops: Integers, round_number: int, deadline: int
+    network: Network,
+    labels: Labels,
+    routes: NDArray[np.intp],
+    marked_stops: Integers,
+    round_number: int,
+    deadline: int,
 ) -> tuple[Integers, int, int]:
     """Ride each marked route. Return the improved stops, the best last stop and its arrival."""
     first_slots, last_slots = _find_marked_slots(network, marked_stops)
     reached_stops, reached_count = np.empty_like(labels.arrival_time), 0
     last_stop = NONE
     times = network.times
-    for route in np.flatnonzero(last_slots != NONE):
+    for route in routes:
+        if last_slots[route] == NONE:
+            continue
         start_slot = network.route_slot_offsets[route]
         slot_count = network.route_slot_offsets[route + 1] - start_slot
         # `run` stays one past the route's last run until a run is boarded.
         run, board_slot, walk = network.route_run_counts[route], NONE, 0
+        last_slot, row_offset = last_slots[route], network.route_time_offsets[route] - start_slot
         for slot in range(first_slots[route], start_slot + slot_count):
             stop = network.slot_stops[slot]
-            first_row = network.route_time_offsets[route] + slot - start_slot
-            row = first_row + run * slot_count
+            first_row = row_offset + slot
+            row = np.uint32(first_row + run * slot_count)
             arrival = UNREACHED if board_slot == NONE else times[row, ARRIVAL]
-            if arrival >= deadline and slot > last_slots[route]:
+            if arrival >= deadline and slot > last_slot:
                 break
             if arrival < min(deadline, labels.arrival_time[stop]) and network.slot_can_alight[slot]:
                 if labels.arrival_round[stop] != round_number:
@@ -134,13 +146,28 @@ def _scan_routes(
             if labels.ready_round[stop] != round_number - 1 or not network.slot_can_board[slot]:
                 continue
             ready_time = labels.ready_time[stop]
-            if run > 0 and times[row - slot_count, DEPARTURE] >= ready_time:
+            if ready_time >= deadline:
+                continue
+            if run > 0 and times[np.uint32(row - slot_count), DEPARTURE] >= ready_time:
                 # An earlier run can be caught here. Runs are sorted at every stop.
-                run = np.searchsorted(times[first_row:row:slot_count, DEPARTURE], ready_time)
+                run = _find_first_run(times, first_row, slot_count, run - 1, ready_time)
                 board_slot, walk = slot, labels.ready_walk[stop]
             elif labels.ready_walk[stop] < walk and times[row, DEPARTURE] >= ready_time:
                 board_slot, walk = slot, labels.ready_walk[stop]
     return reached_stops[:reached_count], last_stop, deadline
+
+
+@njit(cache=True, inline="always")
+def _find_first_run(times: Integers, first_row: int, stride: int, run: int, ready_time: int) -> int:
+    """Return the first run that departs at `ready_time` or later, given that `run` does."""
+    low, probe = 0, run - 1
+    while low < run:
+        if times[first_row + probe * stride, DEPARTURE] >= ready_time:
+            run = probe
+        else:
+            low = probe + 1
+        probe = (low + run) // 2
+    return run
 
 
 @njit(cache=True)
@@ -154,7 +181,9 @@ def _follow_transfers(
         for transfer in range(offsets[origin], offsets[origin + 1]):
             stop, seconds = network.transfer_stops[transfer], network.transfer_seconds[transfer]
             ready_time = labels.arrival_time[origin] + seconds
-            if ready_time >= min(deadline, labels.ready_time[stop]):
+            if ready_time >= deadline:
+                break
+            if ready_time >= labels.ready_time[stop]:
                 continue
             if labels.ready_round[stop] != round_number:
                 marked_stops[marked_count] = stop
