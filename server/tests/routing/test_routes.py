@@ -11,9 +11,9 @@ def test_drive_steps_name_each_turn(client):
     route = post_route(client, (100, 300), (1000, 500), "drive").json()
 
     assert [(step["maneuver"], step["instruction"]) for step in route["steps"]] == [
-        ("depart", "Drive east on Main Street."),
-        ("left", "Turn left onto Third Avenue."),
-        ("arrive", "You have arrived at your destination."),
+        ("depart", "Drive east on Main Street"),
+        ("left", "Turn left onto Third Avenue"),
+        ("arrive", "You have arrived at your destination"),
     ]
 
 

@@ -1,17 +1,16 @@
 """Reading of house numbers, named streets and settlements from an OpenStreetMap extract."""
 
 import math
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import pairwise
 from pathlib import Path
 from statistics import fmean
 
 import osmium
 from osmium.filter import KeyFilter, TagFilter
-from osmium.osm import NODE, Area, Node, NodeRef, TagList, Way
+from osmium.osm import NODE, Area, Node, TagList, Way
 
-from pinward.geocoding.projection import PlanarPoint, project_position
+from pinward.geocoding.projection import PlanarPoint, project_nodes, project_position, sample_line
 
 # In Mercator units, of which one is at most a meter.
 STREET_SAMPLE_SPACING = 20
@@ -41,8 +40,8 @@ def read_address_features(osm_path: Path) -> Iterator[AddressFeature]:
         tags = osm_object.tags
         house_number = tags.get("addr:housenumber")
         street = tags.get("addr:street") or tags.get("addr:place")
-        if isinstance(osm_object, Way) and _is_named_street(tags):
-            if points := _sample_line(_project_nodes(osm_object.nodes), STREET_SAMPLE_SPACING):
+        if isinstance(osm_object, Way) and is_named_street(tags):
+            if points := sample_line(project_nodes(osm_object.nodes), STREET_SAMPLE_SPACING):
                 yield AddressFeature(tags["name"], None, None, points)
         elif isinstance(osm_object, Node | Area) and house_number and street:
             points = _sample_house(osm_object)
@@ -58,7 +57,7 @@ def read_settlements(osm_path: Path) -> dict[PlanarPoint, str]:
     }
 
 
-def _is_named_street(tags: TagList) -> bool:
+def is_named_street(tags: TagList) -> bool:
     return (
         "name" in tags
         and "highway" in tags
@@ -73,32 +72,9 @@ def _sample_house(house: Node | Area) -> list[PlanarPoint]:
         return [project_position((house.lat, house.lon))]
     points = []
     for ring in house.outer_rings():
-        outline = _project_nodes(ring)
+        outline = project_nodes(ring)
         center = (fmean(x for x, _ in outline[1:]), fmean(y for _, y in outline[1:]))
         points.append(center)
         if max(math.dist(center, vertex) for vertex in outline) > MIN_SAMPLED_BUILDING_RADIUS:
-            points += _sample_line(outline, OUTLINE_SAMPLE_SPACING)
+            points += sample_line(outline, OUTLINE_SAMPLE_SPACING)
     return points
-
-
-def _project_nodes(nodes: Iterable[NodeRef]) -> list[PlanarPoint]:
-    # A way that crosses the extract's border refers to nodes that the file lacks.
-    return [project_position((node.lat, node.lon)) for node in nodes if node.location.valid()]
-
-
-def _sample_line(vertices: list[PlanarPoint], max_spacing: float) -> list[PlanarPoint]:
-    """Return evenly spaced points. The ends are left out because other streets share them."""
-    total_length = sum(math.dist(start, end) for start, end in pairwise(vertices))
-    spacing = total_length / max(1, math.ceil(total_length / max_spacing))
-    samples = []
-    offset = spacing / 2
-    for start, end in pairwise(vertices):
-        length = math.dist(start, end)
-        while offset < length:
-            ratio = offset / length
-            samples.append(
-                (start[0] + (end[0] - start[0]) * ratio, start[1] + (end[1] - start[1]) * ratio)
-            )
-            offset += spacing
-        offset -= length
-    return samples

@@ -34,7 +34,6 @@ class TripManeuver(TypedDict):
     time: float
     length: float
     begin_shape_index: int
-    end_shape_index: int
 
 
 class TripLeg(TypedDict):

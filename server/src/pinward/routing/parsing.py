@@ -29,6 +29,7 @@ VALHALLA_TYPES_BY_MANEUVER: dict[Maneuver, list[int]] = {
     "elevator": [39],
     "stairs": [40, 41],
 }
+VALHALLA_CONTINUE_TYPE = 8
 MANEUVER_BY_VALHALLA_TYPE = {
     valhalla_type: maneuver
     for maneuver, valhalla_types in VALHALLA_TYPES_BY_MANEUVER.items()
@@ -43,7 +44,7 @@ def parse_trip(trip: Trip) -> RouteOption:
         eta_seconds=round(trip["summary"]["time"]),
         distance_meters=round(trip["summary"]["length"] * 1000),
         geometry=leg["shape"],
-        steps=[_parse_maneuver(maneuver) for maneuver in leg["maneuvers"]],
+        steps=[_parse_maneuver(maneuver) for maneuver in _merge_continuations(leg["maneuvers"])],
         legs=[],
     )
 
@@ -63,9 +64,21 @@ def build_route_response(options: Sequence[RouteOption]) -> RouteResponse:
     return RouteResponse(**dict(best_option), alternatives=alternatives)
 
 
+def _merge_continuations(maneuvers: list[TripManeuver]) -> list[TripManeuver]:
+    """Add each "Continue" that names no street to the maneuver before it."""
+    merged: list[TripManeuver] = []
+    for maneuver in maneuvers:
+        if merged and maneuver["type"] == VALHALLA_CONTINUE_TYPE and "street_names" not in maneuver:
+            merged[-1]["length"] += maneuver["length"]
+            merged[-1]["time"] += maneuver["time"]
+        else:
+            merged.append(maneuver.copy())
+    return merged
+
+
 def _parse_maneuver(maneuver: TripManeuver) -> RouteStep:
     return RouteStep(
-        instruction=maneuver["instruction"],
+        instruction=maneuver["instruction"].removesuffix("."),
         maneuver=MANEUVER_BY_VALHALLA_TYPE.get(maneuver["type"], "straight"),
         distance_meters=round(maneuver["length"] * 1000),
         duration_seconds=round(maneuver["time"]),
