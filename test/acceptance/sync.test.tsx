@@ -94,7 +94,9 @@ describe('Add a device', () => {
     services.sync.sockets.clear();
 
     await linkTablet(services);
-    await advanceTime(6 * SECOND_MS);
+    await advanceTime(5 * SECOND_MS);
+    // TanStack Query delivers the result of the poll in a timer of its own.
+    await advanceTime(1);
 
     expect(await readPins(services)).toMatchObject([{ name: 'Gym' }]);
   });
