@@ -40,7 +40,7 @@ export function TimelineRow({ node, nowMs, onStopPress, children }: Props): Reac
         <Header
           accessible
           aria-label={[name, formatStopTime(time, nowMs), arrival].filter(Boolean).join(', ')}
-          style={tw`min-h-11 flex-row items-center gap-2`}
+          style={tw`min-h-11 flex-row items-center gap-2 py-1.5`}
           {...(stopId !== null && {
             accessibilityHint: 'Shows the next departures',
             onPress: () => onStopPress({ id: stopId, name }),

@@ -2,12 +2,17 @@ import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useFollowedRoute } from '@/hooks/directions/useFollowedRoute';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import type { Trip } from '@/types/trip';
 
+import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 import { ArrivalCard } from './ArrivalCard';
+import { StopTripButton } from './StopTripButton';
 import { TripPanel } from './TripPanel';
 
 type Props = {
@@ -20,6 +25,27 @@ function TripCard({ trip, onOpen }: Pick<Props, 'onOpen'> & { trip: Trip }): Rea
   const { tw } = useTheme();
   const query = useMemo(() => ({ destination, mode }), [destination, mode]);
   const followedRoute = useFollowedRoute(query);
+  // With large text the whole panel would reach under the Map tab's own, and hide Stop.
+  const isCompact = useIsNarrowLayout(260);
+
+  if (isCompact) {
+    return (
+      <Card isFloating style={tw`flex-row items-center gap-2 p-2`}>
+        <Touchable
+          aria-label={`Show directions to ${destination.name}`}
+          onPress={() => onOpen(query)}
+          style={tw`flex-1 flex-row items-center pl-1`}
+        >
+          <AppText variant="control" numberOfLines={2} style={tw`flex-1`}>
+            To {destination.name}
+          </AppText>
+          <Icon name="chevron-right" color="textSecondary" />
+        </Touchable>
+        <StopTripButton />
+      </Card>
+    );
+  }
+
   return (
     <Card isFloating style={tw`p-3`}>
       <TripPanel

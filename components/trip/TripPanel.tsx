@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { FollowedRoute } from '@/hooks/directions/useFollowedRoute';
 import { useCoarsePosition } from '@/hooks/useLocation';
 import { useNow } from '@/hooks/useNow';
-import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { formatAsOf } from '@/lib/format/date';
 import { getDurationQuantities } from '@/lib/format/duration';
@@ -16,10 +15,10 @@ import type { Trip } from '@/types/trip';
 
 import { StatusLabel } from '../directions/StatusLabel';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Readout } from '../ui/Readout';
+import { StopTripButton } from './StopTripButton';
 import { TripGuidance } from './TripGuidance';
 
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
@@ -35,7 +34,6 @@ export function TripPanel({ trip, followedRoute, action }: Props): ReactElement 
   const { option } = trip;
   const { route, selection, isStale } = followedRoute;
   const { tw } = useTheme();
-  const { stopTrip } = useStores().trip;
   const position = useCoarsePosition(POSITION_THRESHOLD_METERS);
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const progress = useMemo(
@@ -49,7 +47,7 @@ export function TripPanel({ trip, followedRoute, action }: Props): ReactElement 
     <View style={tw`gap-3`}>
       <TripGuidance trip={trip} progress={progress} position={position} nowMs={nowMs} />
       <View style={tw`flex-row items-center gap-2 border-t border-border pt-3`}>
-        {option && progress && !selection?.isClosed ? (
+        {option && progress && selection && !selection.isClosed ? (
           <View accessible style={tw`flex-1 flex-row flex-wrap items-baseline gap-x-2`}>
             <Readout
               size="small"
@@ -69,14 +67,7 @@ export function TripPanel({ trip, followedRoute, action }: Props): ReactElement 
           </AppText>
         )}
         <IconButton variant="outlined" {...action} />
-        <Button
-          isCompact
-          variant="danger"
-          icon="stop"
-          label="Stop"
-          onPress={stopTrip}
-          style={tw`min-h-12`}
-        />
+        <StopTripButton />
       </View>
     </View>
   );

@@ -9,13 +9,17 @@ import { isDefinitiveFailure } from './failures';
 export const MAX_ROUTE_AGE_MS = 10 * MINUTE_MS;
 const MAX_MOVEMENT_METERS = 500;
 
+/** The last moment at which `route` is current for a traveller who has not moved. */
+export function getRouteExpiryMs({ response, fetchedAtMs }: CachedRoute): number {
+  const [firstRide] = selectRides(response);
+  const departureMs = firstRide ? Date.parse(firstRide.departAt) : Infinity;
+  return Math.min(fetchedAtMs + MAX_ROUTE_AGE_MS, departureMs);
+}
+
 export function isRouteExpired(route: CachedRoute, position: Point | null, nowMs: number): boolean {
-  const [firstRide] = selectRides(route.response);
-  return (
-    nowMs - route.fetchedAtMs > MAX_ROUTE_AGE_MS ||
-    (position !== null && getDistanceMeters(route.origin, position) > MAX_MOVEMENT_METERS) ||
-    (firstRide !== undefined && Date.parse(firstRide.departAt) < nowMs)
-  );
+  const hasMoved =
+    position !== null && getDistanceMeters(route.origin, position) > MAX_MOVEMENT_METERS;
+  return hasMoved || nowMs > getRouteExpiryMs(route);
 }
 
 export function buildRouteResult(

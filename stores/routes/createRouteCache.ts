@@ -28,9 +28,15 @@ type RequestContext = {
 export type RouteCache = {
   load(): Promise<void>;
   buildQueryOptions(query: RouteQuery, context?: RequestContext): UseQueryOptions<CachedRoute>;
+  /** Makes no request. */
+  readRoute(query: RouteQuery, origin?: Point): RouteResult;
   /** Never rejects: a failure is part of the result. */
   fetchRoute(query: RouteQuery, origin?: Point): Promise<RouteResult>;
 };
+
+function buildRouteKey({ destination, mode, departAt = 'now' }: RouteQuery): string {
+  return [destination.lat, destination.lon, mode, departAt].join(' ');
+}
 
 export function createRouteCache(
   { routing, storage }: Pick<Services, 'routing' | 'storage'>,
@@ -72,8 +78,7 @@ export function createRouteCache(
     query: RouteQuery,
     context: RequestContext = {},
   ): UseQueryOptions<CachedRoute> {
-    const { destination, mode, departAt = 'now' } = query;
-    const key = [destination.lat, destination.lon, mode, departAt].join(' ');
+    const key = buildRouteKey(query);
     return {
       queryKey: ['route', key],
       queryFn: async () => {
@@ -89,21 +94,19 @@ export function createRouteCache(
     };
   }
 
-  async function fetchRoute(query: RouteQuery, origin?: Point): Promise<RouteResult> {
-    const options = buildQueryOptions(query, { origin });
-    const getPosition = (): Point | null => origin ?? location.getState().fix;
-    // A rejection is read from the query's state below, together with any earlier route.
-    await queryClient
-      .query({
-        ...options,
-        staleTime: ({ state }) =>
-          state.data && isRouteExpired(state.data, getPosition(), Date.now()) ? 0 : REUSE_AGE_MS,
-      })
-      .catch(noop);
-    const state = queryClient.getQueryState<CachedRoute>(options.queryKey);
+  function readRoute(query: RouteQuery, origin?: Point): RouteResult {
+    const state = queryClient.getQueryState<CachedRoute>(buildQueryOptions(query).queryKey);
+    const route = state?.data ?? routeStorage.getRoute(buildRouteKey(query)) ?? null;
     const failure = toRouteFailure(state?.error ?? null, environment.getState().isOnline);
-    return buildRouteResult(state?.data ?? null, failure, getPosition(), Date.now());
+    return buildRouteResult(route, failure, origin ?? location.getState().fix, Date.now());
   }
 
-  return { load: routeStorage.load, buildQueryOptions, fetchRoute };
+  async function fetchRoute(query: RouteQuery, origin?: Point): Promise<RouteResult> {
+    const staleTime = readRoute(query, origin).isStale ? 0 : REUSE_AGE_MS;
+    // readRoute reports a rejection, together with any earlier route.
+    await queryClient.query({ ...buildQueryOptions(query, { origin }), staleTime }).catch(noop);
+    return readRoute(query, origin);
+  }
+
+  return { load: routeStorage.load, buildQueryOptions, readRoute, fetchRoute };
 }

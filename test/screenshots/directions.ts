@@ -75,3 +75,12 @@ defineScene(
     await phone.selectOption('Position', 'Senate Square');
   },
 );
+
+defineScene('trip-large-text', { pins: 'sample', textSize: '200%' }, async (phone) => {
+  const { app } = phone;
+  await openDirections(phone, 'Car – Fabianinkatu', 'Drive');
+  await app.getByRole('button', { name: 'Start' }).click();
+  await app.getByRole('button', { name: 'Continue', exact: true }).click();
+  await app.getByRole('button', { name: 'Back' }).click();
+  await app.getByRole('tab', { name: 'Map' }).click();
+});

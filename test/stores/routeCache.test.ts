@@ -108,6 +108,14 @@ it('keeps the 24 most recent routes through a restart', async () => {
   expect(await fetchRoutes(25)).toEqual([false, ...Array(24).fill(true)]);
 });
 
+it('reads a stored route after a restart without a request', async () => {
+  const { route } = await stores.routes.fetchRoute(QUERY);
+
+  await restartWithoutServer();
+
+  expect(stores.routes.readRoute(QUERY)).toEqual({ route, failure: null, isStale: false });
+});
+
 it('keeps fewer routes when they are long', async () => {
   services.routing.getRoute = async () =>
     buildResponse([buildOption({ geometry: '?'.repeat(200_000) })]);

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
+import { ApiError } from '@/services/api/ApiError';
 
 import { buildPointNorth } from '../../support/builders';
 import { renderDirections } from '../../support/directions';
@@ -90,6 +91,16 @@ it('requests a new route soon after the traveller leaves the old one', async () 
 
   expect(routing.routeRequests.at(-1)).toMatchObject({ from: offRoutePoint, mode: 'walk' });
   expect(screen.getByLabelText(/^Trip to Harbour Inn: Head north/)).toBeVisible();
+});
+
+it('shows no remaining time once the server finds no route', async () => {
+  const { routing } = await renderDirections('Drive');
+  await pressControl('Start');
+  routing.setMode('failure', { error: new ApiError('http', 404, 'no_route') });
+
+  await advanceTime(2 * MINUTE_MS + SECOND_MS);
+
+  expect(screen.getByText('No arrival time')).toBeVisible();
 });
 
 it('keeps a started itinerary after its first ride has left', async () => {
