@@ -70,7 +70,7 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): Re
           </Card>
         ) : null}
       </ScrollView>
-      <View style={tw`px-4`}>{renderAction()}</View>
+      <View style={tw`px-4 pt-2`}>{renderAction()}</View>
     </View>
   );
 }

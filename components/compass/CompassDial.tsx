@@ -10,10 +10,14 @@ import { RotatingLayer } from './RotatingLayer';
 const MIN_DIAMETER = 150;
 const MAX_WINDOW_WIDTH_FRACTION = 0.82;
 
-type Props = { headingDegrees?: number; children: ReactNode };
+type Props = {
+  /** The direction at the top of the dial. Without it the dial has no letters. */
+  headingDegrees?: number;
+  children: ReactNode;
+};
 
 /** Takes the height that its siblings leave. Decorative: the text below gives the direction. */
-export function CompassDial({ headingDegrees = 0, children }: Props): ReactElement {
+export function CompassDial({ headingDegrees, children }: Props): ReactElement {
   const { tw } = useTheme();
   const maxDiameter = Math.round(useWindowDimensions().width * MAX_WINDOW_WIDTH_FRACTION);
   const [diameter, onLayout] = useMeasuredHeight(maxDiameter);
@@ -29,8 +33,8 @@ export function CompassDial({ headingDegrees = 0, children }: Props): ReactEleme
           { width: diameter, height: diameter },
         ]}
       >
-        <RotatingLayer degrees={-headingDegrees}>
-          <CompassRose />
+        <RotatingLayer degrees={-(headingDegrees ?? 0)}>
+          <CompassRose hasLetters={headingDegrees !== undefined} />
         </RotatingLayer>
         {children}
       </View>

@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useHeading } from '@/hooks/compass/useHeading';
 import { useSpokenGuidance } from '@/hooks/compass/useSpokenGuidance';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { usePreference } from '@/hooks/usePreference';
 import { useTheme } from '@/hooks/useTheme';
 import { describeDirection } from '@/lib/compass';
@@ -25,6 +26,8 @@ export function CompassGuidance({ fix, destination, nowMs }: Props): ReactElemen
   const { colors, tw } = useTheme();
   const [unitSystem] = usePreference('unitSystem');
   const { heading, isUnavailable } = useHeading();
+  const readoutSize = useIsNarrowLayout() ? 'medium' : 'large';
+  const dialDegrees = heading?.degrees ?? 0;
   const distanceMeters = getDistanceMeters(fix, destination);
   const targetDegrees = getInitialBearing(fix, destination);
   const direction = describeDirection(targetDegrees, heading?.degrees ?? null);
@@ -38,8 +41,8 @@ export function CompassGuidance({ fix, destination, nowMs }: Props): ReactElemen
 
   return (
     <>
-      <CompassDial headingDegrees={heading?.degrees}>
-        <RotatingLayer degrees={targetDegrees - (heading?.degrees ?? 0)}>
+      <CompassDial headingDegrees={dialDegrees}>
+        <RotatingLayer degrees={targetDegrees - dialDegrees}>
           <Svg width="100%" height="100%" viewBox="-150 -150 300 300">
             <Path
               d="M0 -86 L53 60 L0 32 L-53 60 Z"
@@ -56,7 +59,10 @@ export function CompassGuidance({ fix, destination, nowMs }: Props): ReactElemen
         aria-label={expandUnits(spokenText + accuracySuffix)}
         style={tw`items-center`}
       >
-        <Readout size="large" quantities={[getDistanceQuantity(distanceMeters, unitSystem)]} />
+        <Readout
+          size={readoutSize}
+          quantities={[getDistanceQuantity(distanceMeters, unitSystem)]}
+        />
         <AppText color="textSecondary" style={tw`-mt-1 text-center`}>
           {direction + accuracySuffix}
         </AppText>

@@ -8,8 +8,10 @@ import { useTheme } from '@/hooks/useTheme';
 const TICK_ANGLES = range(0, 360, 5);
 const CARDINAL_LETTERS = ['N', 'E', 'S', 'W'];
 
+type Props = { hasLetters: boolean };
+
 /** Memoized because its parent renders on every sensor reading. */
-export const CompassRose = memo(function CompassRose(): ReactElement {
+export const CompassRose = memo(function CompassRose({ hasLetters }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg width="100%" height="100%" viewBox="-150 -150 300 300">
@@ -26,19 +28,20 @@ export const CompassRose = memo(function CompassRose(): ReactElement {
           />
         );
       })}
-      {CARDINAL_LETTERS.map((letter, index) => (
-        <SvgText
-          key={letter}
-          y={-106}
-          textAnchor="middle"
-          fontFamily={FONT_FAMILIES.bold}
-          fontSize={17}
-          fill={letter === 'N' ? colors.error : colors.textSecondary}
-          transform={`rotate(${index * 90})`}
-        >
-          {letter}
-        </SvgText>
-      ))}
+      {hasLetters &&
+        CARDINAL_LETTERS.map((letter, index) => (
+          <SvgText
+            key={letter}
+            y={-106}
+            textAnchor="middle"
+            fontFamily={FONT_FAMILIES.bold}
+            fontSize={17}
+            fill={letter === 'N' ? colors.error : colors.textSecondary}
+            transform={`rotate(${index * 90})`}
+          >
+            {letter}
+          </SvgText>
+        ))}
     </Svg>
   );
 });

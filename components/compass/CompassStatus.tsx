@@ -14,7 +14,7 @@ const STATUSES = {
     icon: 'check-bold',
     color: 'primary',
     title: "You've arrived",
-    message: 'The place is within a few steps of you.',
+    message: 'Look around: it is close by.',
   },
   locating: {
     icon: 'crosshairs-gps',

@@ -6,7 +6,7 @@ import {
   type RejectionReason,
 } from '@/types/placeFile';
 
-import { formatCount, formatInteger } from '../text';
+import { formatCount, formatInteger, truncateCodePoints } from '../text';
 
 /** Entries of a file that share an outcome. */
 export type EntryGroup = { title: string; explanation: string; names: string[] };
@@ -28,7 +28,7 @@ const REJECTION_TEXTS: Record<RejectionReason, Omit<EntryGroup, 'names'>> = {
 };
 
 function formatRejectedEntry({ name, rowNumber }: RejectedEntry): string {
-  const label = name || 'Unnamed';
+  const label = truncateCodePoints(name, MAX_NAME_LENGTH) || 'Unnamed';
   return rowNumber ? `Row ${rowNumber}: ${label}` : label;
 }
 

@@ -67,13 +67,14 @@ export async function readGeoJson(text: string, options: TaskOptions): Promise<P
   const features = root.type === 'Feature' ? [root] : toArray(root.features);
   enforceEntryLimit(features.length);
 
-  const entries = await mapInTimeSlices(
-    features,
-    (feature) => {
-      const place = root.pinwardVersion === EXPORT_VERSION ? parsePinFeature(feature) : null;
-      return place ?? readFeature(toObject(feature));
-    },
-    options,
-  );
-  return { format: 'GeoJSON', entries: entries.flat() };
+  const entries: FileEntry[] = [];
+
+  function addEntries(feature: unknown): void {
+    const place = root.pinwardVersion === EXPORT_VERSION ? parsePinFeature(feature) : null;
+    for (const entry of place ? [place] : readFeature(toObject(feature))) entries.push(entry);
+    enforceEntryLimit(entries.length);
+  }
+
+  await mapInTimeSlices(features, addEntries, options);
+  return { format: 'GeoJSON', entries };
 }
