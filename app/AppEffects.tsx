@@ -2,8 +2,10 @@ import { useEffect } from 'react';
 
 import { useAddressBackfill } from '@/hooks/pins/useAddresses';
 import { useAutomaticSync } from '@/hooks/sync/useAutomaticSync';
+import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { watchTrip } from '@/stores/trip/watchTrip';
+import { connectWatch } from '@/stores/watch/connectWatch';
 
 import { useIncomingLinks } from './effects/useIncomingLinks';
 import { useQuickActions } from './effects/useQuickActions';
@@ -11,6 +13,7 @@ import { useRootNavigation } from './navigation/useRootNavigation';
 
 /** Runs the work that belongs to no screen. Mounted after loading and onboarding. */
 export function AppEffects(): null {
+  const { watch } = useServices();
   const stores = useStores();
   const navigation = useRootNavigation();
   useAddressBackfill();
@@ -19,5 +22,6 @@ export function AppEffects(): null {
   useIncomingLinks();
   useEffect(() => stores.feedback.startDelivery(), [stores]);
   useEffect(() => watchTrip(stores.trip, stores.location), [stores]);
+  useEffect(() => (watch ? connectWatch(watch, stores) : undefined), [stores, watch]);
   return null;
 }

@@ -21,30 +21,33 @@ import type { ShareService } from './share/ShareService';
 import type { StorageService } from './storage/StorageService';
 import type { SyncService } from './sync/SyncService';
 import type { UncaughtErrorService } from './uncaughtErrors/UncaughtErrorService';
+import type { WatchService } from './watch/WatchService';
 
 /** All of the app's I/O. An entry point builds it and passes it to `<App>`. */
 export type Services = {
   accessibility: AccessibilityService;
   backgroundLocation: BackgroundLocationService;
-  secureStorage: SecureStorageService;
-  sync: SyncService;
-  feedback: FeedbackService;
-  screenshots: ScreenshotService;
-  quickActions: QuickActionsService;
-  uncaughtErrors: UncaughtErrorService;
-  files: FilesService;
-  heading: HeadingService;
   connectivity: ConnectivityService;
   device: DeviceService;
+  feedback: FeedbackService;
+  files: FilesService;
   haptics: HapticsService;
+  heading: HeadingService;
   lifecycle: LifecycleService;
   linking: LinkingService;
   location: LocationService;
   /** Null in an Android build without a map key. */
   MapView: ComponentType<MapViewProps> | null;
+  quickActions: QuickActionsService;
   routing: RoutingService;
+  screenshots: ScreenshotService;
+  secureStorage: SecureStorageService;
   share: ShareService;
   storage: StorageService;
   /** The app's store page, for "Share the app". Null when the build has none. */
   storeUrl: string | null;
+  sync: SyncService;
+  uncaughtErrors: UncaughtErrorService;
+  /** Null on Android. */
+  watch: WatchService | null;
 };

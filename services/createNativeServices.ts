@@ -20,6 +20,7 @@ import { createNativeShareService } from './share/createNativeShareService';
 import { createNativeStorageService } from './storage/createNativeStorageService';
 import { createHttpSyncService } from './sync/createHttpSyncService';
 import { createNativeUncaughtErrorService } from './uncaughtErrors/createNativeUncaughtErrorService';
+import { createNativeWatchService } from './watch/createNativeWatchService';
 
 type Config = { apiUrl: string; storeUrl: string | null };
 
@@ -28,24 +29,25 @@ export function createNativeServices({ apiUrl, storeUrl }: Config): Services {
   return {
     accessibility: createNativeAccessibilityService(),
     backgroundLocation: createNativeBackgroundLocationService(),
-    secureStorage: createNativeSecureStorageService(),
-    sync: createHttpSyncService(apiClient),
-    feedback: createHttpFeedbackService(apiClient),
-    screenshots: createNativeScreenshotService(),
-    quickActions: createNativeQuickActionsService(),
-    uncaughtErrors: createNativeUncaughtErrorService(),
-    files: createNativeFilesService(),
-    heading: createNativeHeadingService(),
     connectivity: createNativeConnectivityService(),
     device: createNativeDeviceService(),
+    feedback: createHttpFeedbackService(apiClient),
+    files: createNativeFilesService(),
     haptics: createNativeHapticsService(),
+    heading: createNativeHeadingService(),
     lifecycle: createNativeLifecycleService(),
     linking: createNativeLinkingService(),
     location: createNativeLocationService(),
     MapView: getNativeMapView(),
+    quickActions: createNativeQuickActionsService(),
     routing: createHttpRoutingService(apiClient),
+    screenshots: createNativeScreenshotService(),
+    secureStorage: createNativeSecureStorageService(),
     share: createNativeShareService(),
     storage: createNativeStorageService(),
     storeUrl,
+    sync: createHttpSyncService(apiClient),
+    uncaughtErrors: createNativeUncaughtErrorService(),
+    watch: createNativeWatchService(),
   };
 }

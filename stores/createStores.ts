@@ -21,20 +21,20 @@ import { createTripStore, type TripStore } from './trip/createTripStore';
 
 export type Stores = {
   addresses: AddressLookup;
+  crashReports: CrashReportStore;
   dialog: DialogStore;
   environment: EnvironmentStore;
+  feedback: FeedbackStore;
   location: LocationStore;
+  parkedCar: ParkedCarStore;
   pins: PinStore;
+  placeImport: ImportStore;
   preferences: PreferencesStore;
   profile: ProfileStore;
   queryClient: QueryClient;
   quickNav: QuickNavStore;
   routes: RouteCache;
   sync: SyncStore;
-  feedback: FeedbackStore;
-  crashReports: CrashReportStore;
-  parkedCar: ParkedCarStore;
-  placeImport: ImportStore;
   toasts: ToastStore;
   trip: TripStore;
 };
@@ -53,20 +53,20 @@ export function createStores(services: Services): Stores {
 
   return {
     addresses: createAddressLookup(services.routing, pins, queryClient),
+    crashReports: createCrashReportStore(services, environment),
     dialog: createDialogStore(),
     environment,
+    feedback: createFeedbackStore(services, profile, environment),
     location,
+    parkedCar: createParkedCarStore(storage),
     pins,
+    placeImport: createImportStore(services, pins),
     preferences: createPreferencesStore(storage),
     profile,
     queryClient,
     quickNav,
     routes: createRouteCache(services, queryClient, location, environment),
     sync: createSyncStore({ services, environment, pins, profile, queryClient, quickNav }),
-    feedback: createFeedbackStore(services, profile, environment),
-    crashReports: createCrashReportStore(services, environment),
-    parkedCar: createParkedCarStore(storage),
-    placeImport: createImportStore(services, pins),
     toasts: createToastStore(),
     trip: createTripStore(services),
   };

@@ -21,6 +21,7 @@ import { QuickNavSlotScreen } from '../screens/QuickNavSlotScreen';
 import { RecoveryCodeScreen } from '../screens/RecoveryCodeScreen';
 import { TutorialReplayScreen } from '../screens/TutorialReplayScreen';
 import { TutorialScreen } from '../screens/TutorialScreen';
+import { WatchScreen } from '../screens/WatchScreen';
 import type { StackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -66,6 +67,7 @@ export function StackNavigator(): ReactElement {
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Compass" component={CompassScreen} />
           <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+          <Stack.Screen name="Watch" component={WatchScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

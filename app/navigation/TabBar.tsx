@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <AppText
               variant="control"
               color={color}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.2}
               style={tw`text-[12px]`}
             >
               {name}

@@ -20,6 +20,7 @@ import { createFakeShareService } from './createFakeShareService';
 import { createFakeStorageService } from './createFakeStorageService';
 import { createFakeSyncService } from './createFakeSyncService';
 import { createFakeUncaughtErrorService } from './createFakeUncaughtErrorService';
+import { createFakeWatchService } from './createFakeWatchService';
 
 /** `Services` with each fake's controls. */
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -32,24 +33,25 @@ export function createFakeServices(
   return {
     accessibility: createFakeAccessibilityService(),
     backgroundLocation: createFakeBackgroundLocationService(),
-    secureStorage: createFakeSecureStorageService(),
-    sync: createFakeSyncService(),
-    feedback: createFakeFeedbackService(),
-    screenshots: createFakeScreenshotService(),
-    quickActions: createFakeQuickActionsService(),
-    uncaughtErrors: createFakeUncaughtErrorService(),
-    files: createFakeFilesService(),
-    heading: createFakeHeadingService(),
     connectivity: createFakeConnectivityService(),
     device: createFakeDeviceService(osName),
+    feedback: createFakeFeedbackService(),
+    files: createFakeFilesService(),
     haptics: createFakeHapticsService(),
+    heading: createFakeHeadingService(),
     lifecycle: createFakeLifecycleService(),
     linking: createFakeLinkingService(),
     location: createFakeLocationService(),
     MapView,
+    quickActions: createFakeQuickActionsService(),
     routing: createFakeRoutingService(),
+    screenshots: createFakeScreenshotService(),
+    secureStorage: createFakeSecureStorageService(),
     share: createFakeShareService(),
     storage: createFakeStorageService(),
     storeUrl: 'https://store.example/pinward',
+    sync: createFakeSyncService(),
+    uncaughtErrors: createFakeUncaughtErrorService(),
+    watch: osName === 'ios' ? createFakeWatchService() : null,
   } satisfies Services;
 }

@@ -1,0 +1,24 @@
+import { isLivePin } from '@/lib/pins/records';
+import { selectDefaultMode, selectSlotSettings, toSlotDestination } from '@/lib/quickNav';
+import type { Destination } from '@/types/destination';
+import type { QuickNavSlot } from '@/types/quickNav';
+import type { TravelMode } from '@/types/travel';
+
+import type { Stores } from '../createStores';
+
+type SlotQuery = { slot: QuickNavSlot; destination: Destination; mode: TravelMode };
+
+/** The route queries of the Home and Work slots that are set. */
+export function selectSlotQueries({
+  pins,
+  quickNav,
+}: Pick<Stores, 'pins' | 'quickNav'>): SlotQuery[] {
+  return selectSlotSettings(quickNav.getState()).map((setting) => {
+    const record = setting.pinId === null ? undefined : pins.getState().records.get(setting.pinId);
+    return {
+      slot: setting.slot,
+      destination: toSlotDestination(setting, isLivePin(record) ? record : null),
+      mode: selectDefaultMode(quickNav.getState(), setting.defaultMode),
+    };
+  });
+}

@@ -1,0 +1,10 @@
+const createTargetConfig = require('../createTargetConfig');
+
+/** @type {import('@bacons/apple-targets/app.plugin').ConfigFunction} */
+module.exports = (appConfig) => ({
+  ...createTargetConfig(appConfig),
+  type: 'watch',
+  name: 'PinwardWatch',
+  bundleIdentifier: '.watch',
+  icon: '../../assets/icon.png',
+});
