@@ -8,6 +8,7 @@ import { DevicesRow } from '@/components/sync/DevicesRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { WatchRow } from '@/components/watch/WatchRow';
 import { useFeedbackMessages } from '@/hooks/feedback/useFeedbackMessages';
 import { useServices } from '@/hooks/useServices';
 import { useShareText } from '@/hooks/useShareText';
@@ -33,6 +34,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
         <ShortcutsGroup onOpenSlot={(slot) => navigation.navigate('QuickNavSlot', { slot })} />
         <ListGroup title="Your places">
           <DevicesRow onPress={() => navigation.navigate('Devices')} />
+          <WatchRow onPress={() => navigation.navigate('Watch')} />
           <ListRow
             icon="swap-vertical"
             iconColor="pinTypeCar"

@@ -18,7 +18,7 @@ export function buildPrivacySections(mapProvider: string): PrivacySection[] {
           icon: 'crosshairs-gps',
           color: 'primary',
           title: 'Your location',
-          body: 'Pinward reads it while you use the app, and in the background only during a trip that you start.',
+          body: 'Pinward reads it while you use the app, and in the background only during a trip that you start. The watch app passes its own position to this phone.',
         },
       ],
     },
