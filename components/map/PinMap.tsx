@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { useTripLines } from '@/hooks/directions/useTripLines';
 import { usePins } from '@/hooks/usePins';
-import { buildClusterIndex, resolveMarkerTarget, selectVisibleMarkers } from '@/lib/pins/clusters';
+import { groupVisiblePins, resolveGroupTarget } from '@/lib/pins/clusters';
 import type { Point } from '@/types/geo';
 import type { MapCamera, MapInsets, MapMarker, MapViewport } from '@/types/map';
 import type { Pin } from '@/types/pin';
@@ -34,16 +34,19 @@ export function PinMap({
   const tripLines = useTripLines();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [overlappingPins, setOverlappingPins] = useState<Pin[] | null>(null);
-  const clusterIndex = useMemo(() => buildClusterIndex(pins), [pins]);
-  const markers = useMemo(() => {
-    if (draftMarker) return [draftMarker];
-    return viewport ? selectVisibleMarkers(clusterIndex, viewport) : [];
-  }, [clusterIndex, draftMarker, viewport]);
+  const groups = useMemo(
+    () => (viewport ? groupVisiblePins(pins, viewport) : []),
+    [pins, viewport],
+  );
+  const markers = useMemo(
+    () => (draftMarker ? [draftMarker] : groups.map(({ marker }) => marker)),
+    [draftMarker, groups],
+  );
 
   function handleMarkerPress(markerId: string): void {
-    const marker = markers.find(({ id }) => id === markerId);
-    if (!marker) return;
-    const target = resolveMarkerTarget(clusterIndex, marker);
+    const group = groups.find(({ marker }) => marker.id === markerId);
+    if (!group || !viewport) return;
+    const target = resolveGroupTarget(group, viewport.zoom);
     if (target.kind === 'pin') onPinPress(target.pinId);
     if (target.kind === 'camera') onCameraChange(target.camera);
     if (target.kind === 'overlappingPins') setOverlappingPins(target.pins);
