@@ -4,7 +4,10 @@ export function countCodePoints(text: string): number {
 
 /** Unlike `slice`, never splits a surrogate pair. */
 export function truncateCodePoints(text: string, maxLength: number): string {
-  return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
+  if (text.length <= maxLength) return text;
+  // A code point has at most two UTF-16 units.
+  const codePoints = Array.from(text.slice(0, 2 * maxLength));
+  return codePoints.slice(0, maxLength).join('');
 }
 
 /** Trims, and removes control characters and lone surrogates, which PostgreSQL and XML reject. */

@@ -52,15 +52,16 @@ type Props = { onOpen: (pinId: string) => void; onGo: (car: Pin) => void };
 
 export function ParkedCarCard({ onOpen, onGo }: Props): ReactElement | null {
   const { tw } = useTheme();
-  const { parkedCar, toasts } = useStores();
+  const { parkedCar, toasts, trip } = useStores();
   const { dismissedCreatedAtMs } = useStore(parkedCar);
+  const hasTrip = useStore(trip, (state) => state.trip !== null);
   const pins = usePins();
   const nowMs = useNow(MINUTE_MS);
   const car = useMemo(
     () => selectParkedCar(pins, dismissedCreatedAtMs, nowMs),
     [dismissedCreatedAtMs, nowMs, pins],
   );
-  if (!car) return null;
+  if (!car || hasTrip) return null;
 
   const dismissCard = (): void => {
     parkedCar

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { toDestination } from '@/lib/pins/records';
 import { MINUTE_MS, toTimestamp } from '@/lib/time';
 
 import { buildPin, buildPointNorth, NOW_MS } from '../support/builders';
@@ -31,6 +32,17 @@ it('opens walking directions in one touch', async () => {
   await pressControl('Go to your car on foot');
 
   expect(screen.getByRole('radio', { name: /^Walk/ })).toBeChecked();
+});
+
+it('hides the card during a trip', async () => {
+  const trip = { destination: toDestination(CAR), mode: 'walk', option: null };
+
+  await renderApp({
+    pins: [CAR],
+    arrange: (_services, stores) => stores.trip.startTrip(trip, false),
+  });
+
+  expect(screen.queryByText(/parked 42 min ago/)).toBeNull();
 });
 
 it('keeps a dismissed card hidden after a restart', async () => {
