@@ -10,6 +10,7 @@ import { OutputSections } from './OutputSections';
 import { PhoneSection } from './PhoneSection';
 import { QuickActionsSection } from './QuickActionsSection';
 import { TrafficSection } from './TrafficSection';
+import { WatchSection } from './WatchSection';
 
 type PanelProps = { apiUrl: string; fakes: FakeServices; settings: SettingsStore };
 
@@ -23,6 +24,7 @@ export function Panel({ apiUrl, fakes, settings }: PanelProps): ReactElement {
       <QuickActionsSection quickActions={fakes.quickActions} />
       <CompassSection heading={fakes.heading} />
       <LinksSection linking={fakes.linking} />
+      {fakes.watch ? <WatchSection watch={fakes.watch} location={fakes.location} /> : null}
       <OutputSections linking={fakes.linking} share={fakes.share} />
     </>
   );
