@@ -10,18 +10,18 @@ from pinward.schemas import Point
 MAX_HOUSE_DISTANCE_METERS = 50
 MAX_STREET_DISTANCE_METERS = 200
 
-# Each branch matches one partial GiST index of AddressPoint.
+# Each subquery matches one partial GiST index. COALESCE runs the second only if needed.
 NEAREST_ADDRESS_QUERY = text("""
-    (SELECT address, street, has_house_number FROM address_points
-     WHERE has_house_number AND region_version = :version
-       AND point(x, y) <@ circle(point(:x, :y), :house_radius)
-     ORDER BY point(x, y) <-> point(:x, :y) LIMIT 1)
-    UNION ALL
-    (SELECT address, street, has_house_number FROM address_points
-     WHERE NOT has_house_number AND region_version = :version
-       AND point(x, y) <@ circle(point(:x, :y), :street_radius)
-     ORDER BY point(x, y) <-> point(:x, :y) LIMIT 1)
-    ORDER BY has_house_number DESC LIMIT 1
+    SELECT address, street FROM address_points WHERE id = COALESCE(
+        (SELECT id FROM address_points
+         WHERE has_house_number AND region_version = :version
+           AND point(x, y) <@ circle(point(:x, :y), :house_radius)
+         ORDER BY point(x, y) <-> point(:x, :y) LIMIT 1),
+        (SELECT id FROM address_points
+         WHERE NOT has_house_number AND region_version = :version
+           AND point(x, y) <@ circle(point(:x, :y), :street_radius)
+         ORDER BY point(x, y) <-> point(:x, :y) LIMIT 1)
+    )
 """)
 
 
@@ -37,7 +37,8 @@ def find_nearest_address(
         "street_radius": project_distance(MAX_STREET_DISTANCE_METERS, point.lat),
     }
     for region in regions.find_covering_regions(point):
-        with engine.connect() as connection:
+        # A rollback would make psycopg discard the prepared statement, and planning dominates.
+        with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
             row = connection.execute(
                 NEAREST_ADDRESS_QUERY, {**parameters, "version": region.version}
             ).first()
