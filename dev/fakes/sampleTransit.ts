@@ -101,7 +101,7 @@ export function buildTransitResponse(request: RouteRequest): RouteResponse {
 
 /** One departure of each state: on time, late, cancelled and scheduled. */
 export function buildStopDepartures(stopName: string): StopDepartures {
-  const formatTime = (minutes: number) => formatLocalTime(Date.now(), minutes);
+  const formatTime = (minutes: number): string => formatLocalTime(Date.now(), minutes);
   return {
     stopName,
     timeZone: TIME_ZONE,

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 
 import { isFixFresh } from '@/lib/fixQuality';
 import { toPoint } from '@/lib/geo';
-import { buildRouteResult, isRouteExpired, MAX_ROUTE_AGE_MS } from '@/lib/routes/staleness';
+import { buildRouteResult, MAX_ROUTE_AGE_MS } from '@/lib/routes/staleness';
 import { SECOND_MS } from '@/lib/time';
 import { selectRides } from '@/lib/transit/itinerary';
 import type { Services } from '@/services/Services';
