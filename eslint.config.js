@@ -6,8 +6,8 @@ const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const LAYERS = ['app', 'components', 'hooks', 'stores', 'services', 'lib'];
 
 const DEVELOPMENT_IMPORTS = {
-  regex: '^(@|\\.{1,2}(/\\.\\.)*)/(dev|test|scripts)/',
-  message: 'The release must build without dev/, test/ and scripts/.',
+  regex: '^(@|\\.{1,2}(/\\.\\.)*)/(benchmarks|dev|scripts|test)/',
+  message: 'The release must build without benchmarks/, dev/, scripts/ and test/.',
 };
 
 const FRAMEWORK_IMPORTS = {
