@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit';
 
+import { API_TIMEOUT_MS } from '@/constants/limits';
 import { ApiError } from '@/services/api/ApiError';
-import { API_TIMEOUT_MS } from '@/services/api/createApiClient';
 import type { RoutingService } from '@/services/routing/RoutingService';
 import type { Point } from '@/types/geo';
 import type { RouteRequest } from '@/types/route';

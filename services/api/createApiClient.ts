@@ -1,12 +1,10 @@
 import { AxiosError } from 'axios';
 
-import { SECOND_MS } from '@/lib/time';
+import { API_TIMEOUT_MS } from '@/constants/limits';
 
 import { ApiError } from './ApiError';
 import { type Client, createClient } from './generated/client';
 import { zErrorResponse } from './generated/zod.gen';
-
-export const API_TIMEOUT_MS = 10 * SECOND_MS;
 
 export type ApiClient = Client;
 
