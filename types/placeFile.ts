@@ -1,6 +1,6 @@
 import type { Pin, PinEdit } from './pin';
 
-export type ImportFormat = 'GPX' | 'KML' | 'KMZ' | 'GeoJSON' | 'CSV';
+type ImportFormat = 'GPX' | 'KML' | 'KMZ' | 'GeoJSON' | 'CSV';
 export type ExportFormat = 'GPX' | 'GeoJSON';
 
 /** The texts are as the file gives them: possibly blank, and of any length. */
