@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import Constants from 'expo-constants';
 import { type ComponentType, type ReactElement, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -84,7 +85,8 @@ function MeasuredMapView({ size, ...props }: MapViewProps & { size: MapSize }): 
           onPress={handleLinePress}
         />
       ))}
-      {markers.map((marker) => (
+      {/* The native map removes and adds a marker whose order among its siblings changes. */}
+      {sortBy(markers, ['id']).map((marker) => (
         <NativeMapMarker
           key={marker.id}
           id={marker.id}

@@ -70,6 +70,16 @@ it("hides Android's directions toolbar and keeps the legal label clear of the pa
   expect(map.props).toMatchObject({ toolbarEnabled: false, mapPadding: { top: 60, bottom: 200 } });
 });
 
+it('keeps the order of the markers when clustering reorders them', async () => {
+  const otherCar = { ...CAR, id: 'other car' };
+  const { updateProps } = await renderMap({ markers: [CAR, otherCar] });
+
+  await updateProps({ markers: [otherCar, CAR] });
+
+  const ids = screen.getAllByTestId('marker').map(({ props }) => props.identifier);
+  expect(ids).toEqual(['car', 'other car']);
+});
+
 it('renders a static map in lite mode and ignores touches on it', async () => {
   const { map } = await renderMap({ isStatic: true });
 
