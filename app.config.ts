@@ -8,6 +8,7 @@ import { version } from './package.json';
 import { PIN_TYPES } from './types/pin';
 
 const applicationId = process.env.APPLICATION_ID || 'app.pinward';
+const buildNumber = process.env.BUILD_NUMBER || '1';
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
 
 const androidShortcutIcons = Object.fromEntries(
@@ -33,6 +34,7 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: googleMapsApiKey !== undefined },
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber,
     appleTeamId: process.env.APPLE_TEAM_ID || undefined,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.security.application-groups': [`group.${applicationId}`] },
@@ -40,6 +42,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    versionCode: Number(buildNumber),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       backgroundImage: './assets/adaptive-icon-background.png',
@@ -82,7 +85,8 @@ const config: ExpoConfig = {
           'Pinward uses your location to save where you are and to guide you back.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so App Store Connect rejects a build without this text.
+        motionUsagePermission: 'Pinward does not read your motion or fitness activity.',
         // An active trip continues in the background under the "while using the app" permission.
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -15,6 +15,8 @@ describe('iOS', () => {
       // From expo-dev-client, whose build phase removes it from release builds.
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      // Never shown; App Store Connect requires it for expo-location.
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });

@@ -38,6 +38,15 @@ describe.each([
     );
   });
 
+  it("has the phone app's version and build number", () => {
+    const target = getTarget(targetName);
+
+    expect(readPlist('Pinward', 'INFOPLIST_FILE')).toMatchObject({
+      CFBundleShortVersionString: target.getDefaultBuildSetting('MARKETING_VERSION'),
+      CFBundleVersion: `${target.getDefaultBuildSetting('CURRENT_PROJECT_VERSION')}`,
+    });
+  });
+
   it('has the app group', () => {
     const entitlements = readPlist(targetName, 'CODE_SIGN_ENTITLEMENTS');
 
