@@ -6,6 +6,6 @@ export type LinkingService = {
   openAppSettings(): Promise<void>;
   /** Opens the system location switch on Android, and the app's settings on iOS. */
   openLocationSettings(): Promise<void>;
-  /** Reports incoming URLs. The first listener also gets the one that launched the app. */
+  /** Reports each incoming URL once, starting with one that arrived before the call. */
   watchIncomingUrls(listener: (url: string) => void): Unsubscribe;
 };

@@ -1,16 +1,9 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
-import { createBufferedEmitter } from '@/lib/createBufferedEmitter';
-
 import type { LinkingService } from './LinkingService';
 
 export function createNativeLinkingService(): LinkingService {
-  const incomingUrls = createBufferedEmitter<string>();
-  const launchUrl = Linking.getLinkingURL();
-  if (launchUrl) incomingUrls.emit(launchUrl);
-  Linking.addEventListener('url', ({ url }) => incomingUrls.emit(url));
-
   return {
     async openUrl(url) {
       await Linking.openURL(url);
@@ -20,6 +13,18 @@ export function createNativeLinkingService(): LinkingService {
       Platform.OS === 'android'
         ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
         : Linking.openSettings(),
-    watchIncomingUrls: incomingUrls.subscribe,
+
+    watchIncomingUrls(listener) {
+      function deliverUrl(url: string): void {
+        Linking.clearInitialURL();
+        listener(url);
+      }
+      // The native module holds the latest URL until it is cleared. Each listener reads it, because
+      // JavaScript can outlive an Android activity, and a new activity's URL emits no event.
+      const pendingUrl = Linking.getLinkingURL();
+      if (pendingUrl) deliverUrl(pendingUrl);
+      const subscription = Linking.addEventListener('url', ({ url }) => deliverUrl(url));
+      return () => subscription.remove();
+    },
   };
 }

@@ -7,7 +7,11 @@ jest.mock('expo-linking');
 
 const linking = jest.mocked(Linking);
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  linking.addEventListener.mockReturnValue({ remove: jest.fn() });
+  linking.clearInitialURL.mockImplementation(() => linking.getLinkingURL.mockReturnValue(null));
+});
 
 it('delivers the launch URL once', () => {
   linking.getLinkingURL.mockReturnValue('geo:60,25');
@@ -20,11 +24,25 @@ it('delivers the launch URL once', () => {
   expect(listener.mock.calls).toEqual([['geo:60,25']]);
 });
 
-it('delivers a URL that arrived before the app listened', () => {
+it('delivers the URL of an activity that starts in a running process', () => {
   const service = createNativeLinkingService();
-  linking.addEventListener.mock.lastCall?.[1]({ url: 'geo:60,25' });
+  service.watchIncomingUrls(jest.fn())();
+  linking.getLinkingURL.mockReturnValue('geo:60,25');
   const listener = jest.fn();
 
+  service.watchIncomingUrls(listener);
+
+  expect(listener.mock.calls).toEqual([['geo:60,25']]);
+});
+
+it('delivers the URL of an event once', () => {
+  const service = createNativeLinkingService();
+  const listener = jest.fn();
+  const unsubscribe = service.watchIncomingUrls(listener);
+  linking.getLinkingURL.mockReturnValue('geo:60,25');
+
+  linking.addEventListener.mock.lastCall?.[1]({ url: 'geo:60,25' });
+  unsubscribe();
   service.watchIncomingUrls(listener);
 
   expect(listener.mock.calls).toEqual([['geo:60,25']]);
