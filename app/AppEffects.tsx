@@ -13,13 +13,15 @@ import { useRootNavigation } from './navigation/useRootNavigation';
 
 /** Runs the work that belongs to no screen. Mounted after loading and onboarding. */
 export function AppEffects(): null {
-  const { watch } = useServices();
+  const { lifecycle, watch } = useServices();
   const stores = useStores();
   const navigation = useRootNavigation();
   useAddressBackfill();
   useAutomaticSync(() => navigation.navigate('Devices', undefined, { pop: true }));
   useQuickActions();
   useIncomingLinks();
+  // The notification shade has the system's location switch.
+  useEffect(() => lifecycle.watchWindowFocus(stores.location.refreshAccess), [lifecycle, stores]);
   useEffect(() => stores.feedback.startDelivery(), [stores]);
   useEffect(() => watchTrip(stores.trip, stores.location), [stores]);
   useEffect(() => (watch ? connectWatch(watch, stores) : undefined), [stores, watch]);

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { MapViewProps } from '@/types/map';
 
 import type { AccessibilityService } from './accessibility/AccessibilityService';
+import type { AppearanceService } from './appearance/AppearanceService';
 import type { BackgroundLocationService } from './backgroundLocation/BackgroundLocationService';
 import type { ConnectivityService } from './connectivity/ConnectivityService';
 import type { DeviceService } from './device/DeviceService';
@@ -26,6 +27,7 @@ import type { WatchService } from './watch/WatchService';
 /** All of the app's I/O. An entry point builds it and passes it to `<App>`. */
 export type Services = {
   accessibility: AccessibilityService;
+  appearance: AppearanceService;
   backgroundLocation: BackgroundLocationService;
   connectivity: ConnectivityService;
   device: DeviceService;

@@ -1,5 +1,6 @@
 import { createNativeAccessibilityService } from './accessibility/createNativeAccessibilityService';
 import { createApiClient } from './api/createApiClient';
+import { createNativeAppearanceService } from './appearance/createNativeAppearanceService';
 import { createNativeBackgroundLocationService } from './backgroundLocation/createNativeBackgroundLocationService';
 import { createNativeConnectivityService } from './connectivity/createNativeConnectivityService';
 import { createNativeDeviceService } from './device/createNativeDeviceService';
@@ -28,6 +29,7 @@ export function createNativeServices({ apiUrl, storeUrl }: Config): Services {
   const apiClient = createApiClient(apiUrl);
   return {
     accessibility: createNativeAccessibilityService(),
+    appearance: createNativeAppearanceService(),
     backgroundLocation: createNativeBackgroundLocationService(),
     connectivity: createNativeConnectivityService(),
     device: createNativeDeviceService(),

@@ -30,6 +30,8 @@ export function useQuickActions(): void {
   async function saveCurrentPosition(): Promise<void> {
     // The invocation can precede the foreground event, which would refresh the access.
     await location.refreshAccess();
+    // A one-time permission has expired by the next launch.
+    if (location.getState().access === 'undetermined') await location.requestAccess();
     const progressTimer = setTimeout(() => toasts.showToast(PROGRESS_TOAST), PROGRESS_DELAY_MS);
     const position = await acquirePosition();
     clearTimeout(progressTimer);

@@ -2,6 +2,7 @@ import type { DeviceService } from '@/services/device/DeviceService';
 import type { Services } from '@/services/Services';
 
 import { createFakeAccessibilityService } from './createFakeAccessibilityService';
+import { createFakeAppearanceService } from './createFakeAppearanceService';
 import { createFakeBackgroundLocationService } from './createFakeBackgroundLocationService';
 import { createFakeConnectivityService } from './createFakeConnectivityService';
 import { createFakeDeviceService } from './createFakeDeviceService';
@@ -32,6 +33,7 @@ export function createFakeServices(
 ) {
   return {
     accessibility: createFakeAccessibilityService(),
+    appearance: createFakeAppearanceService(),
     backgroundLocation: createFakeBackgroundLocationService(),
     connectivity: createFakeConnectivityService(),
     device: createFakeDeviceService(osName),

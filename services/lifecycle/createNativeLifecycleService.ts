@@ -1,5 +1,6 @@
+import { noop } from 'es-toolkit';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { LifecycleService } from './LifecycleService';
 
@@ -12,6 +13,11 @@ export function createNativeLifecycleService(): LifecycleService {
       const subscription = AppState.addEventListener('change', (state) =>
         listener(state !== 'background'),
       );
+      return () => subscription.remove();
+    },
+    watchWindowFocus(listener) {
+      if (Platform.OS !== 'android') return noop;
+      const subscription = AppState.addEventListener('focus', listener);
       return () => subscription.remove();
     },
     hideSplashScreen: () => SplashScreen.hide(),

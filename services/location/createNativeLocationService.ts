@@ -16,8 +16,8 @@ const WATCH_OPTIONS: Location.LocationOptions = {
 
 async function toAccess(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
-  if (permission.status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
-  if (!permission.granted) return 'denied';
+  // Android reports an expired "Only this time" as denied, although the prompt can be shown again.
+  if (!permission.granted) return permission.canAskAgain ? 'undetermined' : 'denied';
   const isApproximate =
     permission.android?.accuracy === 'coarse' || permission.ios?.accuracy === 'reduced';
   return isApproximate ? 'approximate' : 'precise';

@@ -15,8 +15,9 @@ const service = createNativeLocationService();
 const GRANTED = { status: 'granted', granted: true };
 
 it.each([
-  [{ status: 'undetermined', granted: false }, true, 'undetermined'],
-  [{ status: 'denied', granted: false }, true, 'denied'],
+  [{ status: 'undetermined', granted: false, canAskAgain: true }, true, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: true }, true, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, true, 'denied'],
   [{ ...GRANTED, android: { accuracy: 'coarse' } }, true, 'approximate'],
   [{ ...GRANTED, ios: { accuracy: 'reduced' } }, true, 'approximate'],
   [{ ...GRANTED, ios: { accuracy: 'full' } }, true, 'precise'],

@@ -1,9 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as Haptics from 'expo-haptics';
 import * as SplashScreen from 'expo-splash-screen';
-import { AccessibilityInfo, AppState, Platform, Share } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, Platform, Share } from 'react-native';
 
 import { createNativeAccessibilityService } from '@/services/accessibility/createNativeAccessibilityService';
+import { createNativeAppearanceService } from '@/services/appearance/createNativeAppearanceService';
 import { createNativeConnectivityService } from '@/services/connectivity/createNativeConnectivityService';
 import { createNativeDeviceService } from '@/services/device/createNativeDeviceService';
 import { createNativeHapticsService } from '@/services/haptics/createNativeHapticsService';
@@ -72,10 +73,33 @@ describe('lifecycle', () => {
     expect(listener).toHaveBeenLastCalledWith(expected);
   });
 
+  it('subscribes to the window focus only on Android', () => {
+    const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+
+    createNativeLifecycleService().watchWindowFocus(jest.fn());
+
+    expect(addEventListener.mock.calls.map(([eventName]) => eventName)).toEqual(
+      Platform.select({ android: ['focus'], ios: [] }),
+    );
+  });
+
   it('holds the splash screen from its creation', () => {
     createNativeLifecycleService();
 
     expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalled();
+  });
+});
+
+describe('appearance', () => {
+  it.each([
+    ['dark', 'dark'],
+    ['system', 'unspecified'],
+  ] as const)('maps %s to the colour scheme %s', (appearance, expected) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    createNativeAppearanceService().setAppearance(appearance);
+
+    expect(setColorScheme).toHaveBeenLastCalledWith(expected);
   });
 });
 
