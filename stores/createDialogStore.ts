@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ReadableStore } from './ReadableStore';
 
-type Confirmation = {
+export type Confirmation = {
   title: string;
   message: string;
   confirmLabel: string;

@@ -21,11 +21,12 @@ export function AppNavigation(): ReactElement {
   };
   return (
     <NavigationContainer theme={navigationTheme} onReady={() => setIsReady(true)}>
-      <SheetHost>
-        <StackNavigator />
-      </SheetHost>
-      <ToastHost />
-      <DialogHost />
+      <DialogHost>
+        <SheetHost>
+          <StackNavigator />
+        </SheetHost>
+        <ToastHost />
+      </DialogHost>
       {isReady && isOnboarded ? <AppEffects /> : null}
     </NavigationContainer>
   );

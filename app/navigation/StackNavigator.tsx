@@ -27,6 +27,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+// From iOS 26 a back swipe can start anywhere, where it competes with panning a map.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function StackNavigator(): ReactElement {
   const onboardingStep = useOnboardingStep();
   return (
@@ -43,8 +46,13 @@ export function StackNavigator(): ReactElement {
             name="EditPin"
             component={EditPinScreen}
             getId={({ params }) => params.pinId}
+            options={EDGE_SWIPE_OPTIONS}
           />
-          <Stack.Screen name="Directions" component={DirectionsScreen} />
+          <Stack.Screen
+            name="Directions"
+            component={DirectionsScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="Devices" component={DevicesScreen} />
           <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
           <Stack.Screen

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -16,7 +16,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { tw } = useTheme();
   return (
     <View
-      role="tablist"
+      // iOS has no tab role: VoiceOver says "tab, 1 of 3" for the children of a `tabbar`.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      collapsable={false}
       style={[tw`flex-row border-t border-border bg-surface`, { paddingBottom: insets.bottom }]}
     >
       {state.routes.map(({ key, name }, index) => {

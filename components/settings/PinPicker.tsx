@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePinList } from '@/hooks/pins/usePinList';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { formatListCount, formatPinLocation } from '@/lib/pins/labels';
 import type { Pin } from '@/types/pin';
@@ -26,6 +27,8 @@ export function PinPicker({ selectedPinId, onSelect, header }: Props): ReactElem
   const listRef = useRef<FlashListRef<Pin>>(null);
   const { allPins, visiblePins, filter, setFilter } = usePinList();
   const isSearching = filter.query !== '';
+  const matchCountText = isSearching ? formatListCount(visiblePins.length, allPins.length) : null;
+  useAnnouncement(matchCountText);
 
   function changeQuery(query: string): void {
     setFilter({ ...filter, query });
@@ -55,8 +58,8 @@ export function PinPicker({ selectedPinId, onSelect, header }: Props): ReactElem
         ListHeaderComponent={
           <View style={tw`gap-5 px-4 pb-1.5 pt-2`}>
             {isSearching ? null : header}
-            <AppText role="heading" variant="label" color="textSecondary" aria-live="polite">
-              {isSearching ? formatListCount(visiblePins.length, allPins.length) : 'Or pick a pin'}
+            <AppText role="heading" variant="label" color="textSecondary">
+              {matchCountText ?? 'Or pick a pin'}
             </AppText>
           </View>
         }

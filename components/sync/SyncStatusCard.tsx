@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import { useSyncProgress } from '@/hooks/sync/useSyncProgress';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsScreenVisible } from '@/hooks/useEnvironment';
 import { useNow } from '@/hooks/useNow';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
@@ -50,11 +52,12 @@ export function SyncStatusCard(): ReactElement {
   const { isEnabled, isOnline, lastSyncedAtMs, unsyncedCount } = progress;
   const status = selectSyncStatus(progress);
   const { title, message } = SYNC_STATUS_TEXTS[status];
+  useAnnouncement(useIsScreenVisible() ? title : null);
   const lastSync = lastSyncedAtMs === null ? 'Never' : upperFirst(formatAge(lastSyncedAtMs, nowMs));
 
   return (
     <Card>
-      <View accessible aria-live="polite" style={tw`flex-row items-center gap-3 p-3`}>
+      <View accessible style={tw`flex-row items-center gap-3 p-3`}>
         <IconTile {...STATUS_TILES[status]} />
         <View style={tw`flex-1`}>
           <AppText variant="rowTitle">{title}</AppText>

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import { FONT_FAMILIES, TEXT_STYLES, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
-type Props = TextProps & { variant?: TextVariant; color?: ColorName };
+type Props = TextProps & { ref?: Ref<Text>; variant?: TextVariant; color?: ColorName };
 
 export function AppText({
   variant = 'body',

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
 import { useTheme } from '@/hooks/useTheme';
 
 import { ScreenFooter } from './ScreenFooter';
@@ -13,11 +14,18 @@ type Props = { title: string; onBack: () => void; footer?: ReactNode; children: 
 export function ScrollScreen({ title, onBack, footer, children }: Props): ReactElement {
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const scrollProps = useScrollToFocusedInput();
   return (
     // An edge-to-edge Android window does not resize for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-background`}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard may cover the padding that is kept for the home indicator.
+      keyboardVerticalOffset={-bottom}
+      style={tw`flex-1 bg-background`}
+    >
       <ScreenHeader title={title} onBack={onBack} />
       <ScrollView
+        {...scrollProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           tw`grow gap-5 px-4 pt-2`,

@@ -6,10 +6,12 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect } from 'react';
-import { BackHandler, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
+import { useModalOverlay } from '@/hooks/useModalOverlay';
+import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
 import { useSheetAppearance } from '@/hooks/useSheetAppearance';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -21,7 +23,7 @@ import { SheetCountContext } from './SheetHost';
 
 type Props = {
   title: string;
-  /** Called for the close button, the backdrop, a downward drag and Android's back button. */
+  /** Called for the close button, the backdrop, a downward drag and the system's back actions. */
   onClose: () => void;
   /** False while closing needs a confirmation, which a finished drag could not wait for. */
   canDragToClose?: boolean;
@@ -54,6 +56,8 @@ function SheetOverlay({
   const insets = useSafeAreaInsets();
   const appearance = useSheetAppearance();
   const [footerHeight, onFooterLayout] = useMeasuredHeight();
+  const scrollProps = useScrollToFocusedInput(footerHeight);
+  const titleRef = useModalOverlay(onClose);
   const setSheetCount = useContext(SheetCountContext);
 
   useEffect(() => {
@@ -61,13 +65,10 @@ function SheetOverlay({
     return () => setSheetCount((count) => count - 1);
   }, [setSheetCount]);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  function handleContentSizeChange(_width: number, height: number): void {
+    scrollProps.onContentSizeChange();
+    onContentHeightChange?.(height);
+  }
 
   return (
     <FooterContext
@@ -90,11 +91,13 @@ function SheetOverlay({
         onClose={onClose}
       >
         <BottomSheetScrollView
+          {...scrollProps}
           keyboardShouldPersistTaps="handled"
-          onContentSizeChange={(_width: number, height: number) => onContentHeightChange?.(height)}
+          onContentSizeChange={handleContentSizeChange}
+          onAccessibilityEscape={onClose}
         >
           <View style={tw`-mt-2 flex-row items-center pl-4 pr-1.5`}>
-            <AppText role="heading" variant="label" style={tw`flex-1 text-[13px]`}>
+            <AppText ref={titleRef} role="heading" variant="label" style={tw`flex-1 text-[13px]`}>
               {title}
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -11,6 +13,7 @@ type Props = { title: string; subtitle?: string; accessory?: ReactNode };
 export function TabHeader({ title, subtitle, accessory }: Props): ReactElement {
   const { tw } = useTheme();
   const { top } = useSafeAreaInsets();
+  useAnnouncement(useIsFocused() && subtitle ? subtitle : null);
   return (
     <View style={[tw`flex-row items-center gap-3 px-4 pb-3`, { paddingTop: top + 12 }]}>
       <View style={tw`flex-1`}>
@@ -18,7 +21,7 @@ export function TabHeader({ title, subtitle, accessory }: Props): ReactElement {
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" color="textSecondary" aria-live="polite">
+          <AppText variant="secondary" color="textSecondary">
             {subtitle}
           </AppText>
         ) : null}

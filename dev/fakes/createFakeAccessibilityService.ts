@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { AccessibilityService } from '@/services/accessibility/AccessibilityService';
@@ -13,6 +14,7 @@ export function createFakeAccessibilityService(): FakeAccessibilityService {
   return {
     announcements,
     announceText: (text) => announcements.push(text),
+    focusView: noop,
     setScreenReaderEnabled: (isEnabled) => state.setState({ isEnabled }),
     watchScreenReader(listener) {
       listener(state.getState().isEnabled);

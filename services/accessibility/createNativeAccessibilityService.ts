@@ -12,5 +12,6 @@ export function createNativeAccessibilityService(): AccessibilityService {
     // Without `queue`, iOS drops the announcement when the focus moves at the same time.
     announceText: (text) =>
       AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
+    focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
   };
 }
