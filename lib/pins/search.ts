@@ -1,5 +1,7 @@
 import type { Pin, PinType } from '@/types/pin';
 
+import { memoizeByIdentity } from '../memoizeByIdentity';
+
 // Lowercase characters that NFKD leaves undecomposed.
 const FOLDED_CHARACTERS: Record<string, string> = {
   ß: 'ss',
@@ -23,9 +25,6 @@ const FOLDED_CHARACTERS: Record<string, string> = {
 };
 const FOLDED_PATTERN = new RegExp(`[${Object.keys(FOLDED_CHARACTERS).join('')}]`, 'g');
 
-// Pins are immutable, so a key stays valid for as long as its pin object exists.
-const searchKeys = new WeakMap<Pin, string>();
-
 /** Removes only U+0300 to U+036F: other marks distinguish words, as in バス and パス. */
 export function normalizeSearchText(text: string): string {
   return text
@@ -38,13 +37,16 @@ export function normalizeSearchText(text: string): string {
 }
 
 /** NUL separates the fields, so that no query matches across two of them. */
-export function getSearchKey(pin: Pin): string {
-  let searchKey = searchKeys.get(pin);
-  if (searchKey === undefined) {
-    searchKey = normalizeSearchText(`${pin.name}\0${pin.note}\0${pin.address ?? ''}`);
-    searchKeys.set(pin, searchKey);
-  }
-  return searchKey;
+export const getSearchKey = memoizeByIdentity((pin: Pin) =>
+  normalizeSearchText(`${pin.name}\0${pin.note}\0${pin.address ?? ''}`),
+);
+
+// A lookup per pin would take twice as long as the search itself.
+const getSearchKeys = memoizeByIdentity((pins: readonly Pin[]) => pins.map(getSearchKey));
+
+function filterPinsByText(pins: readonly Pin[], searchText: string): Pin[] {
+  const searchKeys = getSearchKeys(pins);
+  return pins.filter((_, index) => searchKeys[index]?.includes(searchText));
 }
 
 /** An empty `types` matches every type. */
@@ -52,9 +54,8 @@ export type PinFilter = { query: string; types: readonly PinType[] };
 
 export function filterPins(pins: readonly Pin[], { query, types }: PinFilter): readonly Pin[] {
   const searchText = normalizeSearchText(query).trim();
-  const typeMatches = types.length > 0 ? pins.filter((pin) => types.includes(pin.type)) : pins;
-  if (searchText === '') return typeMatches;
-  return typeMatches.filter((pin) => getSearchKey(pin).includes(searchText));
+  const matches = searchText === '' ? pins : filterPinsByText(pins, searchText);
+  return types.length > 0 ? matches.filter((pin) => types.includes(pin.type)) : matches;
 }
 
 /** Clears the types, and the query too unless it then matches a pin. */

@@ -62,8 +62,10 @@ export function createAddressLookup(
   }
 
   async function backfillAddresses(): Promise<void> {
-    const pendingPins = pins.getState().pins.filter((pin) => pin.address === null);
-    for (const pin of sortPinsByActivity(pendingPins).slice(0, MAX_BACKFILL_COUNT)) {
+    const pendingPins = sortPinsByActivity(pins.getState().pins).filter(
+      (pin) => pin.address === null,
+    );
+    for (const pin of pendingPins.slice(0, MAX_BACKFILL_COUNT)) {
       if ((await fillPinAddress(pin)) === null) return;
     }
   }

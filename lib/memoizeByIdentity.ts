@@ -1,0 +1,14 @@
+/** Keeps each result for as long as its argument exists. The argument must be immutable. */
+export function memoizeByIdentity<Argument extends object, Result>(
+  compute: (argument: Argument) => Result,
+): (argument: Argument) => Result {
+  const results = new WeakMap<Argument, Result>();
+  return (argument) => {
+    let result = results.get(argument);
+    if (result === undefined) {
+      result = compute(argument);
+      results.set(argument, result);
+    }
+    return result;
+  };
+}
