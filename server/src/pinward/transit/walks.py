@@ -15,7 +15,7 @@ WALK_METERS_PER_SECOND = 5.1 / 3.6
 MAX_STOP_SNAP_METERS = 100
 MAX_UNMAPPED_WALK_METERS = 50
 MIN_REACHABLE_NODES = 100
-"""Valhalla's maximum. Its default snaps to enclosed footways, such as those of a shopping mall."""
+"""Valhalla's default of 50 snaps to enclosed footways, such as those of a shopping mall."""
 
 
 class Walk(NamedTuple):
