@@ -12,6 +12,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { usePinList } from '@/hooks/pins/usePinList';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDefaultMode } from '@/hooks/useDefaultMode';
 import { useLocationUpdates } from '@/hooks/useLocation';
 import { useTheme } from '@/hooks/useTheme';
@@ -28,6 +29,8 @@ export function PinsScreen({ navigation }: TabScreenProps<'Pins'>): ReactElement
   const { allPins, visiblePins, filter, setFilter } = usePinList();
   const [defaultMode] = useDefaultMode();
   const hasPins = allPins.length > 0;
+  const countText = formatListCount(visiblePins.length, allPins.length);
+  useAnnouncement(visiblePins.length < allPins.length ? countText : null);
   useLocationUpdates();
 
   const openPin = useCallback(
@@ -76,7 +79,7 @@ export function PinsScreen({ navigation }: TabScreenProps<'Pins'>): ReactElement
         <>
           <TabHeader
             title="Pins"
-            subtitle={formatListCount(visiblePins.length, allPins.length)}
+            subtitle={countText}
             accessory={<PinSortButton />}
           />
           <PinFilterBar filter={filter} onChange={setFilter} />

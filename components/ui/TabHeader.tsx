@@ -1,9 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -13,7 +11,6 @@ type Props = { title: string; subtitle?: string; accessory?: ReactNode };
 export function TabHeader({ title, subtitle, accessory }: Props): ReactElement {
   const { tw } = useTheme();
   const { top } = useSafeAreaInsets();
-  useAnnouncement(useIsFocused() && subtitle ? subtitle : null);
   return (
     <View style={[tw`flex-row items-center gap-3 px-4 pb-3`, { paddingTop: top + 12 }]}>
       <View style={tw`flex-1`}>
