@@ -21,7 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       collapsable={false}
       style={[tw`flex-row border-t border-border bg-surface`, { paddingBottom: insets.bottom }]}
     >
-      {state.routes.map(({ key, name }, index) => {
+      {state.routes.map(({ key, name, params }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textSecondary';
         return (
@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={() => {
               // A second press on the Pins tab scrolls its list to the top.
               navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-              navigation.navigate(name);
+              navigation.navigate(name, params);
             }}
             style={[tw`flex-1 items-center justify-center gap-0.5`, { height: TAB_BAR_HEIGHT }]}
           >
