@@ -1,7 +1,7 @@
 """The FastAPI application factory."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager, closing
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -16,9 +16,9 @@ from pinward.geocoding.router import router as geocoding_router
 from pinward.health.router import router as health_router
 from pinward.rate_limits.limiter import RateLimiter
 from pinward.resources import Resources, load_resources
-from pinward.routing.pool import RoutingPool
 from pinward.routing.router import router as routing_router
 from pinward.sync.router import router as sync_router
+from pinward.thread_pool import BoundedThreadPool
 from pinward.transit.router import router as transit_router
 from pinward.transit.search.engine import warm_up_search
 
@@ -60,12 +60,16 @@ def create_app(resources: Resources | None = None) -> FastAPI:
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI, resources: Resources) -> AsyncIterator[None]:
-    settings = resources.settings
-    routing_pool = RoutingPool(settings.routing_threads, settings.routing_queue_size)
-    app.state.resources = resources
-    app.state.routing_pool = routing_pool
-    app.state.rate_limiter = RateLimiter(resources)
+    settings, state = resources.settings, app.state
+    state.resources = resources
+    state.rate_limiter = RateLimiter(resources)
+    state.routing_pool = BoundedThreadPool(
+        "routing", settings.routing_threads, settings.routing_queue_size
+    )
+    state.database_pool = BoundedThreadPool(
+        "database", settings.database_threads, settings.database_queue_size
+    )
     warm_up_search()
-    yield
-    routing_pool.close()
-    resources.close()
+    with closing(resources), closing(state.routing_pool), closing(state.database_pool):
+        async with aclosing(state.rate_limiter):
+            yield

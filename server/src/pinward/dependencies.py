@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 from pinward.rate_limits.dependencies import RateLimiterDependency, limit_by_address
 from pinward.rate_limits.limiter import RateLimit
 from pinward.resources import Resources
-from pinward.routing.pool import RoutingPool
+from pinward.thread_pool import BoundedThreadPool
 
 
 async def get_resources(connection: HTTPConnection) -> Resources:
@@ -21,13 +21,19 @@ async def get_resources(connection: HTTPConnection) -> Resources:
     return resources
 
 
-async def get_routing_pool(connection: HTTPConnection) -> RoutingPool:
-    routing_pool: RoutingPool = connection.app.state.routing_pool
+async def get_routing_pool(connection: HTTPConnection) -> BoundedThreadPool:
+    routing_pool: BoundedThreadPool = connection.app.state.routing_pool
     return routing_pool
 
 
+async def get_database_pool(connection: HTTPConnection) -> BoundedThreadPool:
+    database_pool: BoundedThreadPool = connection.app.state.database_pool
+    return database_pool
+
+
 ResourcesDependency = Annotated[Resources, Depends(get_resources)]
-RoutingPoolDependency = Annotated[RoutingPool, Depends(get_routing_pool)]
+RoutingPoolDependency = Annotated[BoundedThreadPool, Depends(get_routing_pool)]
+DatabasePoolDependency = Annotated[BoundedThreadPool, Depends(get_database_pool)]
 
 
 def open_session(resources: ResourcesDependency) -> Iterator[Session]:
@@ -39,10 +45,10 @@ def open_session(resources: ResourcesDependency) -> Iterator[Session]:
 SessionDependency = Annotated[Session, Depends(open_session, scope="function")]
 
 
-def limit_lookups(
+async def limit_lookups(
     connection: HTTPConnection, resources: ResourcesDependency, limiter: RateLimiterDependency
 ) -> None:
     """Apply the per-address limit that routes, addresses and departures share."""
     limit = RateLimit("lookup", f"{resources.settings.lookups_per_minute}/minute", fails_open=True)
     enforce_limit = limit_by_address(limit)
-    enforce_limit(connection, limiter)
+    await enforce_limit(connection, limiter)

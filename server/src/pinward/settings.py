@@ -31,6 +31,8 @@ class Settings(DatabaseSettings):
     lookups_per_minute: PositiveInt = 600
     routing_threads: PositiveInt = min(os.cpu_count() or 1, 8)
     routing_queue_size: PositiveInt = 64
+    database_threads: PositiveInt = 6
+    database_queue_size: PositiveInt = 256
 
     smtp_host: str = ""
     smtp_port: PositiveInt = 587

@@ -1,3 +1,6 @@
+from contextlib import aclosing, asynccontextmanager
+from dataclasses import replace
+
 import pytest
 from fastapi import Depends, FastAPI
 from fastapi.testclient import TestClient
@@ -8,8 +11,12 @@ from pinward.rate_limits.limiter import RateLimit, RateLimiter
 
 
 def create_limited_app(resources, fails_open=True):
-    app = FastAPI()
-    app.state.rate_limiter = RateLimiter(resources)
+    @asynccontextmanager
+    async def run_limiter(app):
+        async with aclosing(RateLimiter(resources)) as app.state.rate_limiter:
+            yield
+
+    app = FastAPI(lifespan=run_limiter)
     register_error_handlers(app)
     limit = RateLimit("example", "1/minute", fails_open)
     app.add_api_route("/", lambda: None, dependencies=[Depends(limit_by_address(limit))])
@@ -17,7 +24,8 @@ def create_limited_app(resources, fails_open=True):
 
 
 def send_request(app, host="192.0.2.1"):
-    return TestClient(app, client=(host, 1234)).get("/")
+    with TestClient(app, client=(host, 1234)) as client:
+        return client.get("/")
 
 
 def test_request_past_the_limit_is_refused_with_retry_after(resources):
@@ -57,6 +65,23 @@ def test_redis_key_omits_the_client_address(resources, redis_client):
 
     (key,) = redis_client.keys()
     assert b"192.0.2.1" not in key
+
+
+def test_redis_key_depends_on_the_secret_of_the_data_directory(resources, redis_client, tmp_path):
+    other_settings = resources.settings.model_copy(update={"data_directory": tmp_path / "other"})
+
+    send_request(create_limited_app(resources))
+    send_request(create_limited_app(replace(resources, settings=other_settings)))
+
+    assert len(redis_client.keys()) == 2
+
+
+def test_redis_outage_is_logged_once(resources_without_redis, caplog):
+    with TestClient(create_limited_app(resources_without_redis)) as client:
+        client.get("/")
+        client.get("/")
+
+    assert caplog.messages == ["Rate limits are unavailable: ConnectionError"]
 
 
 @pytest.mark.parametrize(("fails_open", "expected_status"), [(True, 200), (False, 503)])

@@ -3,6 +3,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Form, UploadFile, status
+from fastapi.concurrency import run_in_threadpool
 
 from pinward.dependencies import ResourcesDependency
 from pinward.feedback.schemas import CrashReport, FeedbackReceipt, FeedbackRequest
@@ -27,12 +28,12 @@ class FeedbackForm(FeedbackRequest):
     status_code=status.HTTP_202_ACCEPTED,
     dependencies=[Depends(limit_by_address(ADDRESS_LIMIT))],
 )
-def send_feedback(
+async def send_feedback(
     feedback: FeedbackRequest, resources: ResourcesDependency, limiter: RateLimiterDependency
 ) -> FeedbackReceipt:
     """Store a message for mailing."""
-    limiter.enforce(INSTALL_LIMIT, str(feedback.install_id))
-    return store_feedback(resources, feedback)
+    await limiter.enforce(INSTALL_LIMIT, str(feedback.install_id))
+    return await run_in_threadpool(store_feedback, resources, feedback)
 
 
 @router.post(
@@ -40,14 +41,15 @@ def send_feedback(
     status_code=status.HTTP_202_ACCEPTED,
     dependencies=[Depends(limit_by_address(ADDRESS_LIMIT))],
 )
-def send_feedback_with_screenshot(
+async def send_feedback_with_screenshot(
     form: Annotated[FeedbackForm, Form(media_type="multipart/form-data")],
     resources: ResourcesDependency,
     limiter: RateLimiterDependency,
 ) -> FeedbackReceipt:
     """Store a message and its PNG, JPEG or WebP screenshot for mailing."""
-    limiter.enforce(INSTALL_LIMIT, str(form.install_id))
-    return store_feedback(resources, form, reencode_screenshot(form.screenshot.file))
+    await limiter.enforce(INSTALL_LIMIT, str(form.install_id))
+    screenshot_jpeg = await run_in_threadpool(reencode_screenshot, form.screenshot.file)
+    return await run_in_threadpool(store_feedback, resources, form, screenshot_jpeg)
 
 
 @router.post(

@@ -1,6 +1,6 @@
 """FastAPI dependencies that apply rate limits."""
 
-from collections.abc import Callable
+from collections.abc import Awaitable, Callable
 from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
@@ -30,11 +30,11 @@ def build_address_key(host: str) -> str:
     return str(address.ipv4_mapped or IPv6Network((int(address), IPV6_PREFIX_LENGTH), strict=False))
 
 
-def limit_by_address(limit: RateLimit) -> Callable[[HTTPConnection, RateLimiter], None]:
+def limit_by_address(limit: RateLimit) -> Callable[[HTTPConnection, RateLimiter], Awaitable[None]]:
     """Return a dependency that applies `limit` to each client address."""
 
-    def enforce_limit(connection: HTTPConnection, limiter: RateLimiterDependency) -> None:
+    async def enforce_limit(connection: HTTPConnection, limiter: RateLimiterDependency) -> None:
         host = connection.client.host if connection.client else "unknown"
-        limiter.enforce(limit, build_address_key(host))
+        await limiter.enforce(limit, build_address_key(host))
 
     return enforce_limit

@@ -1,22 +1,29 @@
-"""Moving-window request counters in Redis."""
+"""Moving-window request counters in Redis.
 
-import hashlib
+They are read on the event loop, so that a request waits for no thread before it is admitted.
+"""
+
+import hmac
 import logging
 import math
 import time
 from dataclasses import dataclass
 
 from limits import parse
-from limits.storage import RedisStorage
-from limits.strategies import MovingWindowRateLimiter
+from limits.aio.storage import RedisStorage
+from limits.aio.strategies import MovingWindowRateLimiter
 from redis import RedisError
+from redis.asyncio import BlockingConnectionPool
 
 from pinward.errors import ApiError
+from pinward.rate_limits.key_secret import load_key_secret
 from pinward.resources import Resources
 
 logger = logging.getLogger(__name__)
 
 OUTAGE_RETRY_SECONDS = 30
+# Includes the time that a busy event loop takes to read the reply.
+REDIS_TIMEOUT_SECONDS = 1
 
 
 @dataclass(frozen=True)
@@ -30,23 +37,44 @@ class RateLimit:
 
 class RateLimiter:
     def __init__(self, resources: Resources) -> None:
-        storage = RedisStorage(resources.settings.redis_url, resources.redis.connection_pool)
+        settings = resources.settings
+        self._key_secret = load_key_secret(settings.data_directory)
+        self._connection_pool = BlockingConnectionPool.from_url(
+            settings.redis_url,
+            timeout=REDIS_TIMEOUT_SECONDS,
+            socket_timeout=REDIS_TIMEOUT_SECONDS,
+            socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        )
+        storage = RedisStorage(
+            "async+redis://",
+            implementation="redispy",
+            # The library documents this option, but its annotation omits it.
+            connection_pool=self._connection_pool,  # type: ignore[arg-type]
+        )
         self._strategy = MovingWindowRateLimiter(storage)
+        self._is_redis_down = False
 
-    def enforce(self, limit: RateLimit, key: str) -> None:
+    async def aclose(self) -> None:
+        await self._connection_pool.aclose()
+
+    async def enforce(self, limit: RateLimit, key: str) -> None:
         """Count one request for `key`. Raise ApiError when it exceeds `limit`."""
         rate = parse(limit.rate)
-        key_hash = hashlib.sha256(f"{limit.name}:{key}".encode()).hexdigest()
+        key_hash = hmac.digest(self._key_secret, f"{limit.name}:{key}".encode(), "sha256").hex()
         try:
-            if self._strategy.hit(rate, limit.name, key_hash):
+            is_allowed = await self._strategy.hit(rate, limit.name, key_hash)
+            self._is_redis_down = False
+            if is_allowed:
                 return
-            reset_time = self._strategy.get_window_stats(rate, limit.name, key_hash).reset_time
+            window = await self._strategy.get_window_stats(rate, limit.name, key_hash)
         except RedisError as error:
-            logger.warning("Rate limit %s is unavailable: %s", limit.name, type(error).__name__)
+            if not self._is_redis_down:
+                logger.warning("Rate limits are unavailable: %s", type(error).__name__)
+            self._is_redis_down = True
             if limit.fails_open:
                 return
             raise ApiError(
                 "service_unavailable", "The rate limiter is unavailable", OUTAGE_RETRY_SECONDS
             ) from error
-        retry_after_seconds = max(1, math.ceil(reset_time - time.time()))
+        retry_after_seconds = max(1, math.ceil(window.reset_time - time.time()))
         raise ApiError("rate_limited", f"{limit.name} is limited to {rate}", retry_after_seconds)

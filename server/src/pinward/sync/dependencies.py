@@ -11,7 +11,7 @@ from pinward.rate_limits.limiter import RateLimit
 DEVICE_REQUEST_LIMIT = RateLimit("device_requests", "300/minute", fails_open=True)
 
 
-def get_token(
+async def get_token(
     credentials: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
     limiter: RateLimiterDependency,
 ) -> str:
@@ -20,7 +20,7 @@ def get_token(
     Each route authenticates it in its own thread. A dependency that did so would hold a database
     connection and a row lock while the route waits for a thread.
     """
-    limiter.enforce(DEVICE_REQUEST_LIMIT, credentials.credentials)
+    await limiter.enforce(DEVICE_REQUEST_LIMIT, credentials.credentials)
     return credentials.credentials
 
 

@@ -5,14 +5,13 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path
 
-from pinward.dependencies import ResourcesDependency, SessionDependency
+from pinward.dependencies import DatabasePoolDependency, ResourcesDependency, SessionDependency
 from pinward.errors import describe_errors
 from pinward.rate_limits.dependencies import RateLimiterDependency, limit_by_address
 from pinward.rate_limits.limiter import RateLimit
-from pinward.sync.authentication import authenticate_and_lock, authenticate_device
+from pinward.sync.authentication import authenticate_and_lock
 from pinward.sync.dependencies import TokenDependency
-from pinward.sync.devices import add_device, list_linked_devices, remove_device
-from pinward.sync.models import Collection
+from pinward.sync.devices import create_collection, list_linked_devices, remove_device
 from pinward.sync.notices import publish_notice
 from pinward.sync.schemas import DeviceListResponse, RegistrationRequest, RegistrationResponse
 
@@ -28,23 +27,23 @@ router = APIRouter()
     status_code=201,
     dependencies=[Depends(limit_by_address(ADDRESS_REGISTRATION_LIMIT))],
 )
-def register_device(
+async def register_device(
     request: RegistrationRequest,
     limiter: RateLimiterDependency,
-    session: SessionDependency,
     resources: ResourcesDependency,
+    pool: DatabasePoolDependency,
 ) -> RegistrationResponse:
     """Create a device with an empty collection, also for an `installId` that was seen before."""
-    limiter.enforce(INSTALL_REGISTRATION_LIMIT, str(request.install_id))
-    token = add_device(session, Collection(), request.name, request.is_tablet, resources.clock())
-    session.commit()
-    return RegistrationResponse(token=token)
+    await limiter.enforce(INSTALL_REGISTRATION_LIMIT, str(request.install_id))
+    return await pool.run(create_collection, resources, request)
 
 
 @router.get("/devices", responses=describe_errors("unauthorized"))
-def list_devices(token: TokenDependency, session: SessionDependency) -> DeviceListResponse:
+async def list_devices(
+    token: TokenDependency, resources: ResourcesDependency, pool: DatabasePoolDependency
+) -> DeviceListResponse:
     """List the devices of the collection, the caller first."""
-    return list_linked_devices(session, authenticate_device(session, token))
+    return await pool.run(list_linked_devices, resources, token)
 
 
 @router.delete(

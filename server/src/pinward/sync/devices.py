@@ -7,9 +7,16 @@ from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from pinward.errors import ApiError
+from pinward.resources import Resources
+from pinward.sync.authentication import authenticate_device
 from pinward.sync.credentials import generate_token, hash_secret
 from pinward.sync.models import Collection, Device
-from pinward.sync.schemas import DeviceListResponse, LinkedDevice
+from pinward.sync.schemas import (
+    DeviceListResponse,
+    LinkedDevice,
+    RegistrationRequest,
+    RegistrationResponse,
+)
 
 
 def add_device(
@@ -29,12 +36,22 @@ def add_device(
     return token
 
 
-def list_linked_devices(session: Session, current_device: Device) -> DeviceListResponse:
-    devices = session.scalars(
-        select(Device)
-        .where(Device.collection_id == current_device.collection_id)
-        .order_by(Device.id != current_device.id, Device.created_at)
-    )
+def create_collection(resources: Resources, request: RegistrationRequest) -> RegistrationResponse:
+    """Create an empty collection and its first device."""
+    now = resources.clock()
+    with resources.session_factory.begin() as session:
+        token = add_device(session, Collection(), request.name, request.is_tablet, now)
+    return RegistrationResponse(token=token)
+
+
+def list_linked_devices(resources: Resources, token: str) -> DeviceListResponse:
+    with resources.session_factory() as session:
+        current_device = authenticate_device(session, token)
+        devices = session.scalars(
+            select(Device)
+            .where(Device.collection_id == current_device.collection_id)
+            .order_by(Device.id != current_device.id, Device.created_at)
+        ).all()
     return DeviceListResponse(
         devices=[
             LinkedDevice(

@@ -2,14 +2,12 @@
 
 from fastapi import APIRouter
 
-from pinward.dependencies import ResourcesDependency, SessionDependency
+from pinward.dependencies import DatabasePoolDependency, ResourcesDependency
 from pinward.errors import describe_errors
 from pinward.sync import device_router, notice_router, pairing_router
-from pinward.sync.authentication import authenticate_and_lock
 from pinward.sync.dependencies import TokenDependency
-from pinward.sync.notices import publish_notice
 from pinward.sync.schemas import SyncRequest, SyncResponse
-from pinward.sync.service import sync_collection
+from pinward.sync.service import sync_device
 
 router = APIRouter()
 router.include_router(device_router.router)
@@ -18,18 +16,11 @@ router.include_router(notice_router.router)
 
 
 @router.post("/sync", responses=describe_errors("unauthorized"))
-def sync_records(
+async def sync_records(
     request: SyncRequest,
     token: TokenDependency,
-    session: SessionDependency,
     resources: ResourcesDependency,
+    pool: DatabasePoolDependency,
 ) -> SyncResponse:
     """Merge the pushed records into the collection and return the merged set."""
-    device = authenticate_and_lock(session, token)
-    previous_etag = device.collection.etag
-    response = sync_collection(session, device.collection, request)
-    device.last_synced_at = resources.clock()
-    session.commit()
-    if response.collection_etag != previous_etag:
-        publish_notice(resources.redis, device)
-    return response
+    return await pool.run(sync_device, resources, token, request)

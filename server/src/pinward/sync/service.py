@@ -1,12 +1,15 @@
-"""Merging of pushed records into a collection. Callers hold the collection's row lock."""
+"""Merging of pushed records into a collection. Each merge needs the collection's row lock."""
 
 from collections.abc import Sequence
 
 from sqlalchemy.orm import Session
 
+from pinward.resources import Resources
+from pinward.sync.authentication import authenticate_and_lock
 from pinward.sync.credentials import generate_etag
 from pinward.sync.merge import merge_pin, select_winner
 from pinward.sync.models import Collection, PinRow, QuickNavRow
+from pinward.sync.notices import publish_notice
 from pinward.sync.records import Pin, PinRecord, QuickNavRecord
 from pinward.sync.schemas import MAX_LIVE_PIN_COUNT, RejectedPin, SyncRequest, SyncResponse
 from pinward.sync.storage import load_pins, load_quick_nav, upsert_records
@@ -71,3 +74,15 @@ def sync_collection(session: Session, collection: Collection, request: SyncReque
         collection_etag=collection.etag,
         is_full_snapshot=is_full_snapshot,
     )
+
+
+def sync_device(resources: Resources, token: str, request: SyncRequest) -> SyncResponse:
+    """Merge `request` in one transaction, and notify the other devices of a change."""
+    with resources.session_factory.begin() as session:
+        device = authenticate_and_lock(session, token)
+        previous_etag = device.collection.etag
+        response = sync_collection(session, device.collection, request)
+        device.last_synced_at = resources.clock()
+    if response.collection_etag != previous_etag:
+        publish_notice(resources.redis, device)
+    return response
