@@ -64,5 +64,7 @@ export const FLOATING_SHADOW = { boxShadow: '0 2px 8px rgba(11, 14, 9, 0.18)' };
 
 export const ANIMATION_DURATION_MS = 200;
 
+export const TOAST_DURATION_MS = 5000;
+
 /** Excludes the bottom safe area inset. */
 export const TAB_BAR_HEIGHT = 56;

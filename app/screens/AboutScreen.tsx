@@ -28,7 +28,9 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
           <AppText color="textSecondary">{`Version ${appVersion}`}</AppText>
         </View>
       </View>
-      <AppText>Save where you stand, and get back in one touch by car, transit or on foot.</AppText>
+      <AppText color="textSecondary">
+        Save where you stand, and get back in one touch by car, transit or on foot.
+      </AppText>
       <ListGroup title="Data">
         <LinkRow
           label="© OpenStreetMap contributors"

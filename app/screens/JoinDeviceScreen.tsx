@@ -55,10 +55,7 @@ export function JoinDeviceScreen({ navigation, route }: ScreenProps<'JoinDevice'
         keyboardType={CODE_KEYBOARD_TYPE}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
-        style={[
-          tw`bg-surface text-[22px]`,
-          { fontFamily: FONT_FAMILIES.figures, letterSpacing: 2 },
-        ]}
+        style={[tw`text-[22px]`, { fontFamily: FONT_FAMILIES.figures, letterSpacing: 2 }]}
       />
       <MergeNotice />
     </ScrollScreen>

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LocationBanner } from '@/components/map/LocationBanner';
+import { MapOverlay } from '@/components/map/MapOverlay';
 import { MapPanel } from '@/components/map/MapPanel';
 import { MapTools } from '@/components/map/MapTools';
 import { ParkedCarCard } from '@/components/map/ParkedCarCard';
@@ -10,7 +11,6 @@ import { PinMap } from '@/components/map/PinMap';
 import { DamagedDataBanner } from '@/components/pins/DamagedDataBanner';
 import { SavePinSheet } from '@/components/pins/SavePinSheet';
 import { MapTripPanel } from '@/components/trip/MapTripPanel';
-import { PassThroughView } from '@/components/ui/PassThroughView';
 import { TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useOfferCarRemoval } from '@/hooks/pins/useOfferCarRemoval';
 import { useFollowingCamera } from '@/hooks/useFollowingCamera';
@@ -20,9 +20,11 @@ import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { buildCenterCamera, STREET_ZOOM } from '@/lib/mapCamera';
 import { toDestination } from '@/lib/pins/records';
+import type { Destination } from '@/types/destination';
 import type { Point } from '@/types/geo';
 import type { MapMarker } from '@/types/map';
 import type { Pin, PinDraft } from '@/types/pin';
+import type { TravelMode } from '@/types/travel';
 
 import type { TabScreenProps } from '../navigation/routes';
 
@@ -37,7 +39,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
   const windowHeight = useWindowDimensions().height;
   const access = useLocationAccess();
   const { camera, isFollowing, setFixedCamera } = useFollowingCamera();
-  const [bannerHeight, onBannerLayout] = useMeasuredHeight();
+  const [noticesHeight, onNoticesLayout] = useMeasuredHeight();
   const [panelHeight, onPanelLayout] = useMeasuredHeight();
   const [sheetHeight, setSheetHeight] = useState(0);
   const [draftMarker, setDraftMarker] = useState<MapMarker | null>(null);
@@ -47,13 +49,18 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
   );
   useLocationUpdates();
 
-  const topInset = safeArea.top + bannerHeight;
   // The sheet also covers the tab bar, which is below the map.
   const sheetOverlap =
-    Math.min(sheetHeight, windowHeight - topInset - MIN_VISIBLE_MAP_HEIGHT) -
+    Math.min(sheetHeight, windowHeight - safeArea.top - MIN_VISIBLE_MAP_HEIGHT) -
     (TAB_BAR_HEIGHT + safeArea.bottom);
+  const insets = draft
+    ? { top: safeArea.top, bottom: Math.max(sheetOverlap, 0) }
+    : { top: safeArea.top + noticesHeight, bottom: panelHeight };
+
   const setDraft = (nextDraft?: PinDraft): void => navigation.setParams({ draft: nextDraft });
   const openPin = (pinId: string): void => navigation.navigate('PinDetail', { pinId });
+  const openDirections = (destination: Destination, mode: TravelMode): void =>
+    navigation.navigate('Directions', { destination, mode });
 
   function handleLongPress(point: Point): void {
     if (access === 'denied')
@@ -76,43 +83,36 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
     <View style={tw`flex-1`}>
       <PinMap
         camera={draftCamera ?? camera}
-        insets={{ top: topInset, bottom: draft ? Math.max(sheetOverlap, 0) : panelHeight }}
+        insets={insets}
         draftMarker={draftMarker}
         onCameraChange={setFixedCamera}
         onPinPress={openPin}
         onLongPress={handleLongPress}
       />
-      <MapTools
-        bottomOffset={panelHeight}
-        isFollowing={isFollowing}
-        onCameraChange={setFixedCamera}
+      <MapOverlay
+        isHidden={draft !== undefined}
+        onNoticesLayout={onNoticesLayout}
+        onPanelLayout={onPanelLayout}
+        notices={
+          <>
+            <DamagedDataBanner />
+            <LocationBanner isFloating />
+            <MapTripPanel onOpen={openDirections} onSaveParking={() => setDraft({ type: 'car' })} />
+            <ParkedCarCard
+              onOpen={openPin}
+              onGo={(car) => openDirections(toDestination(car), 'walk')}
+            />
+          </>
+        }
+        tools={<MapTools isFollowing={isFollowing} onCameraChange={setFixedCamera} />}
+        panel={
+          <MapPanel
+            onPinHere={() => setDraft({})}
+            onSetSlot={(slot) => navigation.navigate('QuickNavSlot', { slot })}
+            onGo={openDirections}
+          />
+        }
       />
-      <PassThroughView
-        onLayout={onBannerLayout}
-        style={[tw`absolute inset-x-3 pt-3`, { top: safeArea.top }]}
-      >
-        <View style={tw.style('gap-2', draft && 'hidden')}>
-          <DamagedDataBanner />
-          <LocationBanner isFloating />
-          <MapTripPanel
-            onOpen={(target) => navigation.navigate('Directions', target)}
-            onSaveParking={() => setDraft({ type: 'car' })}
-          />
-          <ParkedCarCard
-            onOpen={openPin}
-            onGo={(car) =>
-              navigation.navigate('Directions', { destination: toDestination(car), mode: 'walk' })
-            }
-          />
-        </View>
-      </PassThroughView>
-      <View onLayout={onPanelLayout} style={tw`absolute inset-x-3 bottom-0 pb-3`}>
-        <MapPanel
-          onPinHere={() => setDraft({})}
-          onSetSlot={(slot) => navigation.navigate('QuickNavSlot', { slot })}
-          onGo={(destination, mode) => navigation.navigate('Directions', { destination, mode })}
-        />
-      </View>
       {draft ? (
         <SavePinSheet
           draft={draft}

@@ -15,7 +15,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
   const { device, linking } = useServices();
   return (
     <ScrollScreen title="Privacy" onBack={navigation.goBack}>
-      <AppText>
+      <AppText color="textSecondary">
         Pinward has no account, no ads and no analytics of its own. It never asks who you are. Here
         is where your data goes.
       </AppText>

@@ -12,7 +12,6 @@ import type { ScreenProps } from '../navigation/routes';
 const STATUS_BANNERS: Record<WatchStatus, ComponentProps<typeof Banner>> = {
   unpaired: {
     icon: 'watch',
-    iconColor: 'textSecondary',
     title: 'No Apple Watch is paired',
     message: 'Pair one in the Watch app on this iPhone.',
   },
@@ -24,7 +23,7 @@ const STATUS_BANNERS: Record<WatchStatus, ComponentProps<typeof Banner>> = {
   },
   connected: {
     icon: 'check-circle',
-    iconColor: 'success',
+    iconColor: 'primary',
     title: 'Your watch is connected',
     message: 'It gets Home, Work and your 10 most recent pins from this iPhone.',
   },

@@ -57,7 +57,7 @@ export function CompassGuidance({ fix, destination, nowMs }: Props): ReactElemen
       <View
         accessible
         aria-label={expandUnits(spokenText + accuracySuffix)}
-        style={tw`items-center`}
+        style={tw`items-center pb-2`}
       >
         <Readout
           size={readoutSize}

@@ -14,12 +14,12 @@ const STATUSES = {
     icon: 'check-bold',
     color: 'primary',
     title: "You've arrived",
-    message: 'Look around: it is close by.',
+    message: "Look around: it's close by.",
   },
   locating: {
     icon: 'crosshairs-gps',
     color: 'textSecondary',
-    title: 'Finding your position',
+    title: 'Finding your position…',
     message: 'This needs no signal, and is quickest under open sky.',
   },
   noAccess: {

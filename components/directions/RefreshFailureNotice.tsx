@@ -8,7 +8,7 @@ import { describeRouteFailure } from '@/lib/routes/failures';
 import type { RouteFailure } from '@/types/route';
 
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { FadeView } from '../ui/FadeView';
 import { Icon } from '../ui/Icon';
 import { FAILURE_ICONS } from './routeIcons';
@@ -41,21 +41,16 @@ export function RefreshFailureNotice({
           {message}
         </AppText>
       </View>
-      <View style={tw`flex-row flex-wrap gap-2`}>
-        <Button
-          isCompact
-          variant="secondary"
-          style={tw`grow`}
-          {...(failure === 'no_location' && accessAction ? accessAction : retryAction)}
-        />
-        <Button
-          isCompact
-          variant="secondary"
-          label="Use the compass"
-          onPress={onOpenCompass}
-          style={tw`grow`}
-        />
-      </View>
+      <ButtonRow
+        isCompact
+        buttons={[
+          {
+            variant: 'secondary',
+            ...(failure === 'no_location' && accessAction ? accessAction : retryAction),
+          },
+          { variant: 'secondary', label: 'Use the compass', onPress: onOpenCompass },
+        ]}
+      />
     </FadeView>
   );
 }

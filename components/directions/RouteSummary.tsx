@@ -21,25 +21,31 @@ import { StatusLabel } from './StatusLabel';
 
 type Props = { directions: Directions; onStart: () => void };
 
-function Estimate({
-  directions,
-  selection,
-}: {
-  directions: Directions;
-  selection: RouteSelection;
-}): ReactElement {
-  const { mode, route, isStale, nowMs } = directions;
-  const { selected, isClosed } = selection;
-  const { tw } = useTheme();
-  const [unitSystem] = usePreference('unitSystem');
+type EstimateProps = { directions: Directions; selection: RouteSelection };
 
-  if (isClosed) {
+function EtaReadout({ directions, selection }: EstimateProps): ReactElement {
+  if (selection.isClosed) {
     return (
       <AppText aria-label="No travel time" variant="readoutMedium" color="textSecondary">
         {MISSING_VALUE}
       </AppText>
     );
   }
+  return (
+    <Readout
+      size="medium"
+      quantities={getDurationQuantities(selection.selected.etaSeconds)}
+      color={directions.isStale ? 'textSecondary' : 'text'}
+    />
+  );
+}
+
+function EtaCaption({ directions, selection }: EstimateProps): ReactElement | null {
+  const { mode, route, isStale, nowMs } = directions;
+  const { selected, isClosed } = selection;
+  const { tw } = useTheme();
+  const [unitSystem] = usePreference('unitSystem');
+  if (isClosed) return null;
 
   const summary =
     mode === 'transit'
@@ -50,38 +56,47 @@ function Estimate({
       ? ({ text: formatAsOf(route.fetchedAtMs, nowMs), color: 'textSecondary' } as const)
       : null;
   const status = age ?? (mode === 'drive' ? describeTraffic(selected) : null);
-
   return (
-    <>
-      <Readout
-        size="medium"
-        quantities={getDurationQuantities(selected.etaSeconds)}
-        color={isStale ? 'textSecondary' : 'text'}
-      />
-      <View accessible style={tw`-mt-1 flex-row flex-wrap gap-x-2`}>
-        <StatusLabel text={summary} color="textSecondary" />
-        {status ? <StatusLabel {...status} /> : null}
-      </View>
-    </>
+    <View accessible style={tw`flex-row flex-wrap gap-x-2`}>
+      <StatusLabel text={summary} color="textSecondary" />
+      {status ? <StatusLabel {...status} /> : null}
+    </View>
   );
 }
 
 export function RouteSummary({ directions, onStart }: Props): ReactElement {
+  const { selection } = directions;
   const { tw } = useTheme();
-  const isStacked = useIsNarrowLayout(260);
+  const isNarrow = useIsNarrowLayout(390);
+  const caption = selection && <EtaCaption directions={directions} selection={selection} />;
   return (
-    <View style={tw.style('gap-3', !isStacked && 'flex-row items-center')}>
-      <View style={tw.style(!isStacked && 'flex-1')}>
-        {directions.selection ? (
-          <Estimate directions={directions} selection={directions.selection} />
+    <View style={tw`gap-1`}>
+      <View style={tw`flex-row items-center gap-3`}>
+        {selection ? (
+          <View style={tw`flex-1`}>
+            <EtaReadout directions={directions} selection={selection} />
+            {!isNarrow && caption}
+          </View>
         ) : (
-          <View accessible role="progressbar" aria-label="Finding a route" style={tw`gap-2 pt-2`}>
+          <View
+            accessible
+            role="progressbar"
+            aria-label="Finding a route"
+            style={tw`flex-1 gap-2 py-1`}
+          >
             <Skeleton width={96} height={36} />
-            <Skeleton width={150} height={15} />
+            <Skeleton width="70%" height={15} />
           </View>
         )}
+        <Button
+          variant="accent"
+          icon="navigation"
+          label="Start"
+          onPress={onStart}
+          style={tw`px-5`}
+        />
       </View>
-      <Button variant="accent" icon="navigation" label="Start" onPress={onStart} style={tw`px-5`} />
+      {isNarrow && caption}
     </View>
   );
 }

@@ -43,7 +43,7 @@ export function FeedbackFields({ form }: { form: FeedbackForm }): ReactElement {
         value={draft.text}
         error={errors?.text}
         onChangeText={(text) => updateDraft({ text })}
-        style={tw`max-h-48 min-h-32 bg-surface`}
+        style={tw`max-h-48 min-h-32`}
       />
       <TextField
         isOptional
@@ -56,7 +56,6 @@ export function FeedbackFields({ form }: { form: FeedbackForm }): ReactElement {
         value={draft.replyTo}
         error={errors?.replyTo}
         onChangeText={(replyTo) => updateDraft({ replyTo })}
-        style={tw`bg-surface`}
       />
       <ListGroup>
         <ScreenshotRow

@@ -9,27 +9,22 @@ import { buildOverviewCamera } from '@/lib/mapCamera';
 import type { MapCamera } from '@/types/map';
 
 import { IconButton } from '../ui/IconButton';
-import { PassThroughView } from '../ui/PassThroughView';
 
 type Props = {
-  bottomOffset: number;
   isFollowing: boolean;
   /** Null resumes following the user. */
   onCameraChange: (camera: MapCamera | null) => void;
 };
 
-export function MapTools({
-  bottomOffset,
-  isFollowing,
-  onCameraChange,
-}: Props): ReactElement | null {
+export function MapTools({ isFollowing, onCameraChange }: Props): ReactElement | null {
   const { tw } = useTheme();
   const { MapView } = useServices();
   const pins = usePins();
-  const access = useLocationAccess();
+  const hasAccess = canLocate(useLocationAccess());
+  const recentreColor = isFollowing ? 'primary' : 'text';
   if (!MapView) return null;
   return (
-    <PassThroughView style={[tw`absolute right-3 gap-2`, { bottom: bottomOffset + 12 }]}>
+    <>
       {pins.length > 0 ? (
         <IconButton
           variant="floating"
@@ -41,11 +36,13 @@ export function MapTools({
       <IconButton
         variant="floating"
         icon={isFollowing ? 'crosshairs-gps' : 'crosshairs'}
-        color={isFollowing ? 'primary' : 'text'}
+        color={hasAccess ? recentreColor : 'border'}
         label="Recentre"
-        isDisabled={!canLocate(access)}
+        isDisabled={!hasAccess}
         onPress={() => onCameraChange(null)}
+        // The default disabled style would let the map show through.
+        style={tw`opacity-100`}
       />
-    </PassThroughView>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { buildCenterCamera, STREET_ZOOM } from '@/lib/mapCamera';
@@ -10,16 +10,18 @@ import { MapSurface } from '../map/MapSurface';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 
+const WINDOW_HEIGHT_RATIO = 0.24;
 const NO_INSETS = { top: 0, bottom: 0 };
 
 type Props = { point: Point; pinType: PinType; onChange: (point: Point) => void };
 
 export function PinPositionEditor({ point, pinType, onChange }: Props): ReactElement {
   const { tw } = useTheme();
+  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   const [camera] = useState(() => buildCenterCamera(point, STREET_ZOOM));
   return (
     <View style={tw`gap-1.5`}>
-      <Card style={tw`h-52 overflow-hidden`}>
+      <Card style={[tw`overflow-hidden`, { height }]}>
         <MapSurface
           camera={camera}
           insets={NO_INSETS}

@@ -51,7 +51,7 @@ export const PinRow = memo(function PinRow({
     // The list recycles rows; the key keeps one pin's swipe from carrying over to the next.
     <SwipeToDelete key={pin.id} onDelete={() => onDelete(pin)}>
       {(isSwiping) => (
-        <View style={tw`flex-row items-center border-b border-border bg-surface pr-3`}>
+        <View style={tw`flex-row items-center border-b border-border bg-surface pr-4`}>
           <Touchable
             aria-label={spokenParts.join(', ')}
             accessibilityActions={[{ name: 'delete', label: 'Delete' }]}

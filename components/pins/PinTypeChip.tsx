@@ -42,7 +42,7 @@ export function PinTypeChip({ type, role, isSelected, onPress }: Props): ReactEl
       <AppText
         variant="control"
         color={isSelected ? 'onPrimary' : 'text'}
-        style={tw.style(isTile && 'text-[13px]')}
+        style={tw.style(isTile && 'min-w-[35px] text-center text-[13px]')}
       >
         {PIN_TYPE_LABELS[type]}
       </AppText>

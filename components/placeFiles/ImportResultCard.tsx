@@ -1,19 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStores } from '@/hooks/useStores';
-import { useTheme } from '@/hooks/useTheme';
 import { formatCount } from '@/lib/text';
 
-import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { TitledCard } from './TitledCard';
 
 type Props = { pinCount: number; onViewPins: () => void };
 
 export function ImportResultCard({ pinCount, onViewPins }: Props): ReactElement {
-  const { tw } = useTheme();
   const { dialog, placeImport, toasts } = useStores();
   const title = `Imported ${formatCount(pinCount, 'place')}`;
   const { mutate: undoImport, isPending } = useMutation({
@@ -42,16 +39,12 @@ export function ImportResultCard({ pinCount, onViewPins }: Props): ReactElement 
       title={title}
       message="You can undo this here until you import again or close Pinward."
     >
-      <View style={tw`flex-row flex-wrap gap-2`}>
-        <Button label="View pins" onPress={onViewPins} style={tw`grow`} />
-        <Button
-          variant="secondary"
-          label="Undo import"
-          isBusy={isPending}
-          onPress={requestUndo}
-          style={tw`grow`}
-        />
-      </View>
+      <ButtonRow
+        buttons={[
+          { variant: 'secondary', label: 'Undo import', isBusy: isPending, onPress: requestUndo },
+          { label: 'View pins', onPress: onViewPins },
+        ]}
+      />
     </TitledCard>
   );
 }

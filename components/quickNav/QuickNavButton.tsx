@@ -16,9 +16,6 @@ import { Skeleton } from '../ui/Skeleton';
 import { Touchable } from '../ui/Touchable';
 import { SLOT_ICONS } from './slotIcons';
 
-// Larger text would leave little of the map visible. Directions shows the same figures at any size.
-const MAX_FONT_SCALE = 1.5;
-
 type Props = {
   slot: QuickNavSlot;
   /** Null while loading. */
@@ -41,9 +38,9 @@ function ReadoutLines({ etaSeconds, isStale, delayText, detail }: QuickNavReadou
           color={isStale ? 'textSecondary' : 'text'}
         />
       )}
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="caption" color="textSecondary">
         {delayText ? (
-          <AppText variant="caption" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="caption" color="warning">
             {delayText}
           </AppText>
         ) : null}
@@ -68,7 +65,7 @@ export function QuickNavButton({ slot, readout, onPress }: Props): ReactElement 
     >
       <View style={tw`flex-row items-center gap-1.5`}>
         <Icon name={SLOT_ICONS[slot]} size={16} color="textSecondary" />
-        <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText variant="label" color="textSecondary">
           {label}
         </AppText>
       </View>

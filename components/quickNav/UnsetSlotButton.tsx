@@ -25,9 +25,7 @@ export function UnsetSlotButton({ slot, onPress }: Props): ReactElement {
     >
       {hasLargeText ? null : <IconTile icon={SLOT_ICONS[slot]} size={36} />}
       <View style={tw`flex-1`}>
-        <AppText variant="rowTitle" maxFontSizeMultiplier={1.6}>
-          {label}
-        </AppText>
+        <AppText variant="rowTitle">{label}</AppText>
         {hasLargeText ? null : (
           <AppText variant="caption" color="textSecondary">
             Go in one tap

@@ -6,10 +6,10 @@ import { useTheme } from '@/hooks/useTheme';
 import { listEditDifferences } from '@/lib/sync/conflicts';
 import type { Pin } from '@/types/pin';
 
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { InlineMessage } from '../ui/InlineMessage';
+import { LabelledValue } from '../ui/LabelledValue';
 
 /** Offers the edit that lost to another device's. Renders nothing for a pin without one. */
 export function ConflictOffer({ pin }: { pin: Pin }): ReactElement | null {
@@ -26,28 +26,25 @@ export function ConflictOffer({ pin }: { pin: Pin }): ReactElement | null {
       />
       <View style={tw`gap-2 rounded-control bg-surfaceInset p-3`}>
         {listEditDifferences(pin, lostEdit).map(({ label, value }) => (
-          <View key={label} accessible>
-            <AppText variant="label" color="textSecondary">{`${label} in your edit`}</AppText>
-            <AppText>{value}</AppText>
-          </View>
+          <LabelledValue key={label} label={`${label} in your edit`} value={value} />
         ))}
       </View>
-      <View style={tw`flex-row flex-wrap gap-2`}>
-        <Button
-          isCompact
-          variant="secondary"
-          label="Dismiss"
-          accessibilityLabel="Dismiss my edit"
-          onPress={() => sync.dismissLostEdit(id).catch(toasts.showWriteError)}
-          style={tw`grow`}
-        />
-        <Button
-          isCompact
-          label="Restore my edit"
-          onPress={() => sync.restoreLostEdit(id, lostEdit).catch(toasts.showWriteError)}
-          style={tw`grow`}
-        />
-      </View>
+      <ButtonRow
+        isCompact
+        buttons={[
+          {
+            variant: 'secondary',
+            label: 'Dismiss',
+            accessibilityLabel: 'Dismiss my edit',
+            onPress: () => sync.dismissLostEdit(id).catch(toasts.showWriteError),
+          },
+          {
+            label: 'Restore',
+            accessibilityLabel: 'Restore my edit',
+            onPress: () => sync.restoreLostEdit(id, lostEdit).catch(toasts.showWriteError),
+          },
+        ]}
+      />
     </Card>
   );
 }

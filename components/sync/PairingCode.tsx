@@ -56,7 +56,7 @@ export function PairingCode(): ReactElement {
       <AppText variant="label" color="textSecondary" style={tw`mt-3 text-center`}>
         Or enter this code
       </AppText>
-      <CodeText code={data.code} variant="readoutMedium" />
+      <CodeText code={data.code} fontSize={40} />
       <AppText variant="secondary" color="textSecondary" style={tw`tabular-nums`}>
         {`Expires in ${formatCountdown(data.expiresInSeconds - ageSeconds)}`}
       </AppText>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDate } from '@/lib/format/date';
 
@@ -13,6 +14,7 @@ type Props = { code?: string; createdAt?: string | null };
 
 export function RecoveryCodeCard({ code, createdAt }: Props): ReactElement {
   const { tw } = useTheme();
+  const isNarrow = useIsNarrowLayout(375);
   const texts = createdAt
     ? {
         title: `Created ${formatDate(Date.parse(createdAt))}`,
@@ -21,7 +23,7 @@ export function RecoveryCodeCard({ code, createdAt }: Props): ReactElement {
       }
     : {
         title: 'Create it before you need it',
-        message: 'It is shown once. Write it down or keep it in a password manager.',
+        message: "It's shown once. Write it down or keep it in a password manager.",
       };
 
   return (
@@ -31,7 +33,7 @@ export function RecoveryCodeCard({ code, createdAt }: Props): ReactElement {
           <AppText variant="label" color="textSecondary" style={tw`text-center`}>
             Your recovery code
           </AppText>
-          <CodeText code={code} variant="readoutSmall" />
+          <CodeText code={code} fontSize={isNarrow ? 22 : 27} />
         </>
       ) : (
         <CardMessage icon="key-variant" color="primary" {...texts} />

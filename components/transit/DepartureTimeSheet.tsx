@@ -14,7 +14,7 @@ import {
 } from '@/lib/transit/departureTime';
 
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 
@@ -41,7 +41,7 @@ export function DepartureTimeSheet({ initialMs, nowMs, onChoose, onClose }: Prop
       unit: 'minutes',
       step: `${MINUTE_STEP} minutes`,
       text: format(departAtMs, 'mm'),
-      caption: 'Min',
+      caption: 'Minute',
     },
   ] as const;
 
@@ -76,19 +76,12 @@ export function DepartureTimeSheet({ initialMs, nowMs, onChoose, onClose }: Prop
           </View>
         ))}
       </View>
-      <View style={tw`flex-row flex-wrap gap-2`}>
-        <Button
-          variant="secondary"
-          label="Leave now"
-          onPress={() => onChoose(null)}
-          style={tw`grow`}
-        />
-        <Button
-          label={`Leave at ${clockTime}`}
-          onPress={() => onChoose(departAtMs)}
-          style={tw`grow`}
-        />
-      </View>
+      <ButtonRow
+        buttons={[
+          { variant: 'secondary', label: 'Leave now', onPress: () => onChoose(null) },
+          { label: `Leave at ${clockTime}`, onPress: () => onChoose(departAtMs) },
+        ]}
+      />
     </Sheet>
   );
 }

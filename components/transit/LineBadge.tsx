@@ -20,11 +20,9 @@ export function LineBadge({ line, isCompact = false }: Props): ReactElement {
   return (
     <View
       style={tw.style(
-        'max-w-32 flex-row items-center gap-0.5',
+        'max-w-32 flex-row items-center justify-center gap-0.5',
         isCompact ? 'rounded-tag px-1' : 'min-w-12 rounded-control px-1.5 py-0.5',
-        {
-          backgroundColor: fill,
-        },
+        { backgroundColor: fill },
       )}
     >
       <Icon name={LEG_MODE_ICONS[line.mode]} size={isCompact ? 14 : 18} hexColor={text} />

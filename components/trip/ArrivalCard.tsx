@@ -39,14 +39,19 @@ export function ArrivalCard({ onSaveParking }: { onSaveParking: () => void }): R
     <FadeView>
       <Card isFloating style={tw`gap-2 p-2`}>
         <View style={tw`flex-row items-center gap-3`}>
-          <IconTile icon="flag-checkered" color="success" />
+          <IconTile icon="flag-checkered" color="primary" />
           <View accessible style={tw`flex-1`}>
             <AppText variant="rowTitle">You've arrived</AppText>
             <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
               {arrival.destination.name}
             </AppText>
           </View>
-          <IconButton icon="close" label="Dismiss arrival" onPress={tripStore.dismissArrival} />
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            label="Dismiss arrival"
+            onPress={tripStore.dismissArrival}
+          />
         </View>
         {arrival.mode === 'drive' && (
           <Button isCompact icon="car" label="Save where you parked" onPress={handleSaveParking} />

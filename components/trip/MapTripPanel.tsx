@@ -5,6 +5,8 @@ import { useFollowedRoute } from '@/hooks/directions/useFollowedRoute';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
+import type { Destination } from '@/types/destination';
+import type { TravelMode } from '@/types/travel';
 import type { Trip } from '@/types/trip';
 
 import { AppText } from '../ui/AppText';
@@ -16,7 +18,7 @@ import { StopTripButton } from './StopTripButton';
 import { TripPanel } from './TripPanel';
 
 type Props = {
-  onOpen: (target: Pick<Trip, 'destination' | 'mode'>) => void;
+  onOpen: (destination: Destination, mode: TravelMode) => void;
   onSaveParking: () => void;
 };
 
@@ -25,7 +27,7 @@ function TripCard({ trip, onOpen }: Pick<Props, 'onOpen'> & { trip: Trip }): Rea
   const { tw } = useTheme();
   const query = useMemo(() => ({ destination, mode }), [destination, mode]);
   const followedRoute = useFollowedRoute(query);
-  // With large text the whole panel would reach under the Map tab's own, and hide Stop.
+  // With large text the whole panel would leave none of the map visible.
   const isCompact = useIsNarrowLayout(260);
 
   if (isCompact) {
@@ -33,7 +35,7 @@ function TripCard({ trip, onOpen }: Pick<Props, 'onOpen'> & { trip: Trip }): Rea
       <Card isFloating style={tw`flex-row items-center gap-2 p-2`}>
         <Touchable
           aria-label={`Show directions to ${destination.name}`}
-          onPress={() => onOpen(query)}
+          onPress={() => onOpen(destination, mode)}
           style={tw`flex-1 flex-row items-center pl-1`}
         >
           <AppText variant="control" numberOfLines={2} style={tw`flex-1`}>
@@ -51,7 +53,11 @@ function TripCard({ trip, onOpen }: Pick<Props, 'onOpen'> & { trip: Trip }): Rea
       <TripPanel
         trip={trip}
         followedRoute={followedRoute}
-        action={{ icon: 'directions', label: 'Show directions', onPress: () => onOpen(query) }}
+        action={{
+          icon: 'directions',
+          label: 'Show directions',
+          onPress: () => onOpen(destination, mode),
+        }}
       />
     </Card>
   );

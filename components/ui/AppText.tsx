@@ -1,9 +1,12 @@
-import type { ReactElement, Ref } from 'react';
+import { createContext, type ReactElement, type Ref, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import { FONT_FAMILIES, TEXT_STYLES, type TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
+
+/** The largest system font scale that the text inside follows. */
+export const MaxFontScaleContext = createContext(2);
 
 type Props = TextProps & { ref?: Ref<Text>; variant?: TextVariant; color?: ColorName };
 
@@ -14,12 +17,13 @@ export function AppText({
   ...props
 }: Props): ReactElement {
   const { colors, tw } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const textStyle = TEXT_STYLES[variant];
   const isFigure = textStyle.fontFamily === FONT_FAMILIES.figures;
   return (
     <Text
       // Like the system's own type scale, large text grows less than body text.
-      maxFontSizeMultiplier={textStyle.fontSize >= 30 ? 1.4 : 2}
+      maxFontSizeMultiplier={textStyle.fontSize >= 30 ? 1.4 : maxFontScale}
       style={[textStyle, isFigure && tw`tabular-nums`, { color: colors[color] }, style]}
       {...props}
     />

@@ -11,6 +11,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { FadeView } from './FadeView';
 import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
 
 type Props = {
   icon: IconName;
@@ -39,7 +40,11 @@ export function Banner({
         style={tw.style('gap-2 p-3', !isNarrow && 'flex-row items-center')}
       >
         <View accessible style={tw.style('flex-row items-center gap-3', !isNarrow && 'flex-1')}>
-          <Icon name={icon} color={iconColor} />
+          {isFloating ? (
+            <Icon name={icon} color={iconColor} />
+          ) : (
+            <IconTile icon={icon} color={iconColor} size={32} />
+          )}
           <View style={tw`flex-1`}>
             <AppText variant="rowTitle">{title}</AppText>
             {message ? (

@@ -19,7 +19,7 @@ const VARIANTS = {
   text: { classNames: '', contentColor: 'text' },
 } satisfies Record<string, { classNames: string; contentColor: ColorName }>;
 
-type Props = {
+export type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
@@ -42,7 +42,7 @@ export function Button({
   isBusy = false,
   accessibilityLabel = label,
   style,
-}: Props): ReactElement {
+}: ButtonProps): ReactElement {
   const { colors, tw } = useTheme();
   const { classNames, contentColor } = VARIANTS[variant];
   return (

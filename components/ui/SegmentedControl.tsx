@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** The largest scale at which a word fits in one of three segments on a 320 dp screen. */
+const MAX_FONT_SCALE = 1.6;
 
 export type Segment<Value> = {
   value: Value;
@@ -31,11 +35,12 @@ export function SegmentedControl<Value extends string>({
 }: Props<Value>): ReactElement {
   const { tw } = useTheme();
   const { haptics } = useServices();
+  const hasLargeText = useIsNarrowLayout(300);
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={tw`flex-row flex-wrap rounded-card bg-surfaceInset p-0.5`}
+      style={tw`flex-row rounded-card bg-surfaceInset p-0.5`}
     >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
@@ -51,12 +56,18 @@ export function SegmentedControl<Value extends string>({
               onChange(segment.value);
             }}
             style={tw.style(
-              'grow flex-row items-center justify-center gap-1.5 rounded-control px-1.5',
+              'flex-1 items-center justify-center rounded-control px-0.5 py-1',
+              !hasLargeText && 'flex-row gap-1.5',
               isSelected && 'bg-primary',
             )}
           >
             {segment.icon ? <Icon name={segment.icon} size={18} color={color} /> : null}
-            <AppText variant="control" color={color}>
+            <AppText
+              variant="control"
+              color={color}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={tw`shrink text-center`}
+            >
               {segment.label}
             </AppText>
           </Touchable>

@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
-import { countCodePoints, formatCount, sanitizeText } from '@/lib/text';
+import { formatCount, getTextLength } from '@/lib/text';
 
 import { AppText } from './AppText';
 import { InlineMessage } from './InlineMessage';
@@ -32,7 +32,7 @@ export function TextField({
   const { colors, colorScheme, tw } = useTheme();
   const [initialValue] = useState(value);
   const [isFocused, setIsFocused] = useState(false);
-  const length = countCodePoints(sanitizeText(value));
+  const length = getTextLength(value);
   const excessLength = length - (maxLength ?? Infinity);
   const errorText = excessLength > 0 ? `Remove ${formatCount(excessLength, 'character')}.` : error;
 
@@ -47,7 +47,8 @@ export function TextField({
     onBlur: () => setIsFocused(false),
     style: [
       tw.style(
-        'min-h-12 rounded-control border border-border bg-background p-3 text-[16px] text-text',
+        'min-h-12 rounded-control border border-border p-3 text-[16px] text-text',
+        isInSheet ? 'bg-background' : 'bg-surface',
         props.multiline && 'min-h-18',
         isFocused && 'border-primary',
         errorText && 'border-error',

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
-import { FLOATING_SHADOW } from '@/constants/theme';
+import { FLOATING_SHADOW, TOAST_DURATION_MS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsForeground, useIsScreenReaderEnabled } from '@/hooks/useEnvironment';
 import { useStores } from '@/hooks/useStores';
@@ -14,8 +14,6 @@ import { FadeView } from './FadeView';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
-
-const TOAST_DURATION_MS = 5000;
 
 const TONE_ICONS = { success: 'check-circle', error: 'alert-circle', info: 'information' } as const;
 
