@@ -1,4 +1,5 @@
 import { AxiosError } from 'axios';
+import { noop } from 'es-toolkit';
 
 import { type ApiClient, createApiClient } from '@/services/api/createApiClient';
 import { createHttpFeedbackService } from '@/services/feedback/createHttpFeedbackService';
@@ -6,6 +7,7 @@ import { createHttpRoutingService } from '@/services/routing/createHttpRoutingSe
 import type { RoutingService } from '@/services/routing/RoutingService';
 import type { Services } from '@/services/Services';
 import { createNativeStorageService } from '@/services/storage/createNativeStorageService';
+import type { StorageService } from '@/services/storage/StorageService';
 import { createHttpSyncService } from '@/services/sync/createHttpSyncService';
 
 import { createBrowserFilesService } from './browser/createBrowserFilesService';
@@ -16,6 +18,15 @@ import type { FakeRoutingService } from './fakes/createFakeRoutingService';
 import type { FakeServices } from './fakes/createFakeServices';
 import { createBrowserMapView } from './map/createBrowserMapView';
 import { recordShownRoute } from './map/recordShownRoute';
+import { ROUTING_ERRORS } from './simulatedFailures';
+
+const createPendingPromise = (): Promise<never> => new Promise(noop);
+
+const PENDING_ROUTING: RoutingService = {
+  getRoute: createPendingPromise,
+  reverseGeocode: createPendingPromise,
+  getDepartures: createPendingPromise,
+};
 
 function connectFakes({ connectivity, location }: FakeServices, settings: SettingsStore): void {
   const { access, fix, isOnline } = settings.getState();
@@ -40,9 +51,10 @@ function createSwitchableRouting(
   settings: SettingsStore,
 ): RoutingService {
   function selectRouting(): RoutingService {
-    const { routing } = settings.getState();
+    const { routing, routingError } = settings.getState();
     if (routing === 'server') return serverRouting;
-    fakeRouting.setMode(routing);
+    if (routing === 'pending') return PENDING_ROUTING;
+    fakeRouting.setMode(routing, { error: ROUTING_ERRORS[routingError] });
     return fakeRouting;
   }
 
@@ -50,6 +62,25 @@ function createSwitchableRouting(
     getRoute: (...parameters) => selectRouting().getRoute(...parameters),
     reverseGeocode: (...parameters) => selectRouting().reverseGeocode(...parameters),
     getDepartures: (...parameters) => selectRouting().getDepartures(...parameters),
+  };
+}
+
+function createSwitchableStorage(storage: StorageService, settings: SettingsStore): StorageService {
+  function throwIfFailing(operation: 'read' | 'write'): void {
+    if (settings.getState().storageFailure === operation) {
+      throw new Error(`The preview is set to fail each storage ${operation}`);
+    }
+  }
+
+  return {
+    async readItems(keys) {
+      throwIfFailing('read');
+      return storage.readItems(keys);
+    },
+    async writeItems(entries) {
+      throwIfFailing('write');
+      return storage.writeItems(entries);
+    },
   };
 }
 
@@ -69,7 +100,7 @@ export function createPreviewServices(
     routing: createSwitchableRouting(createHttpRoutingService(client), fakes.routing, settings),
     screenshots: createBrowserScreenshotService(),
     secureStorage: createBrowserSecureStorageService(),
-    storage: createNativeStorageService(),
+    storage: createSwitchableStorage(createNativeStorageService(), settings),
     sync: createHttpSyncService(client),
   };
 }

@@ -11,7 +11,9 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   fix: START_POINT,
   isOnline: true,
   routing: 'server',
+  routingError: 'refused',
   size: '390x844',
+  storageFailure: 'none',
   textSize: '100%',
 };
 

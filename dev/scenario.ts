@@ -5,6 +5,7 @@ import type { QuickNavSlot } from '@/types/quickNav';
 
 import type { FakeLocationService } from './fakes/createFakeLocationService';
 import type { FakeRoutingMode } from './fakes/createFakeRoutingService';
+import type { RoutingErrorName, StorageFailure } from './simulatedFailures';
 
 export const PHONE_SIZES = ['320x568', '390x844', '430x932'] as const;
 export const TEXT_SIZES = ['100%', '200%'] as const;
@@ -14,8 +15,11 @@ export type DeviceSettings = {
   access: LocationAccess;
   fix: Parameters<FakeLocationService['setFix']>[0];
   isOnline: boolean;
-  routing: 'server' | FakeRoutingMode;
+  /** A `pending` request never settles. */
+  routing: 'server' | 'pending' | FakeRoutingMode;
+  routingError: RoutingErrorName;
   size: (typeof PHONE_SIZES)[number];
+  storageFailure: StorageFailure;
   textSize: (typeof TEXT_SIZES)[number];
 };
 
@@ -23,6 +27,10 @@ export type ScenarioPin = Partial<Pin> & { name: string; slot?: QuickNavSlot };
 
 /** A starting state, applied once before the app loads its stores. */
 export type Scenario = Partial<DeviceSettings> & {
+  /** Overwrites one stored chunk of pins with invalid JSON. */
+  hasDamagedPins?: boolean;
+  /** False simulates an Android build without a map key. */
+  hasMap?: boolean;
   /** Erases the app's data first. */
   isFreshInstall?: boolean;
   /** Marks the tutorial and the permission screen as seen. */

@@ -1,7 +1,9 @@
+import { pickBy } from 'es-toolkit';
 import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '@/app/App';
+import { createNativeStorageService } from '@/services/storage/createNativeStorageService';
 
 import { emulatePhone } from './browser/emulatePhone';
 import { createPreviewServices } from './createPreviewServices';
@@ -12,15 +14,18 @@ import { seedStorage } from './samples/seedStorage';
 import { consumeScenario } from './scenario';
 
 export async function startPreview(apiUrl: string): Promise<void> {
-  const { isFreshInstall, isOnboarded, pins, preferences, quickActionId, ...overrides } = consumeScenario();
+  const scenario = consumeScenario();
+  const { hasMap = true, isFreshInstall, quickActionId } = scenario;
   const settings = createSettingsStore();
   if (isFreshInstall) localStorage.clear();
-  settings.setState(overrides);
+  settings.setState(pickBy(scenario, (_value, key) => key in settings.getState()));
   emulatePhone(settings);
 
   const fakes = createFakeServices();
   const services = createPreviewServices(apiUrl, fakes, settings);
-  await seedStorage(services, { isOnboarded, pins, preferences });
+  if (!hasMap) services.MapView = null;
+  // Seeding is exempt from simulated storage failures.
+  await seedStorage({ ...services, storage: createNativeStorageService() }, scenario);
   if (quickActionId) fakes.quickActions.invokeAction(quickActionId);
   registerRootComponent(() => <App services={services} />);
 

@@ -15,16 +15,23 @@
   padding: var(--safe-area) !important;
 }
 
-/* Approximates the system text size: icons keep their size, but maxFontSizeMultiplier is ignored. */
-[dir='auto']:not([style*='font-family: material']) {
-  zoom: var(--font-scale);
+/* The system text size. Text without a maxFontSizeMultiplier, such as an icon, keeps its size. */
+div[dir='auto'] {
+  zoom: min(var(--font-scale), var(--max-font-scale, 1));
+}
+
+/* As on a phone, a smaller nested text does not make its line taller. */
+div[dir='auto'] > span {
+  line-height: 0 !important;
 }
 
 * {
   scrollbar-width: none;
+  text-rendering: geometricPrecision;
 }
 
 input,
 textarea {
   outline: none;
+  zoom: var(--font-scale);
 }

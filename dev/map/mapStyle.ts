@@ -4,6 +4,8 @@ import { MAP_COLORS } from '@/constants/mapColors';
 import type { MapLine } from '@/types/map';
 import type { ColorSchemeName } from '@/types/preferences';
 
+import { buildEdgeLayers, OUTSIDE_SOURCE } from './regionEdge';
+
 function matchKind(...kinds: string[]): FilterSpecification {
   return ['in', ['get', 'kind'], ['literal', kinds]];
 }
@@ -59,6 +61,7 @@ export function buildMapStyle(
     transition: { duration: 0 },
     sources: {
       region: { type: 'geojson', data: regionUrl },
+      outside: OUTSIDE_SOURCE,
       lines: {
         type: 'geojson',
         data: {
@@ -95,6 +98,7 @@ export function buildMapStyle(
         },
         paint: { 'text-color': colors.label, 'text-halo-color': colors.land, 'text-halo-width': 1 },
       },
+      ...buildEdgeLayers(colors),
       ...lines.map(buildRouteLayer),
     ],
   };

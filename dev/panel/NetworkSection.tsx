@@ -4,12 +4,13 @@ import { useStore } from 'zustand';
 import type { SettingsStore } from '../createSettingsStore';
 import type { FakeConnectivityService } from '../fakes/createFakeConnectivityService';
 import { FAKE_ROUTING_MODES } from '../fakes/createFakeRoutingService';
+import { ROUTING_ERROR_NAMES } from '../simulatedFailures';
 import { PanelChoice, PanelSection } from './controls';
 
 type NetworkSectionProps = { connectivity: FakeConnectivityService; settings: SettingsStore };
 
 export function NetworkSection({ connectivity, settings }: NetworkSectionProps): ReactElement {
-  const { isOnline, routing } = useStore(settings);
+  const { isOnline, routing, routingError } = useStore(settings);
   return (
     <PanelSection title="Network">
       <PanelChoice
@@ -20,10 +21,18 @@ export function NetworkSection({ connectivity, settings }: NetworkSectionProps):
       />
       <PanelChoice
         label="Routing"
-        options={['server', ...FAKE_ROUTING_MODES]}
+        options={['server', 'pending', ...FAKE_ROUTING_MODES]}
         value={routing}
         onChange={(value) => settings.setState({ routing: value })}
       />
+      {routing === 'failure' && (
+        <PanelChoice
+          label="Routing error"
+          options={ROUTING_ERROR_NAMES}
+          value={routingError}
+          onChange={(value) => settings.setState({ routingError: value })}
+        />
+      )}
     </PanelSection>
   );
 }

@@ -4,12 +4,13 @@ import { useStore } from 'zustand';
 import type { SettingsStore } from '../createSettingsStore';
 import type { FakeLifecycleService } from '../fakes/createFakeLifecycleService';
 import { PHONE_SIZES, restartApp, TEXT_SIZES } from '../scenario';
+import { STORAGE_FAILURES } from '../simulatedFailures';
 import { PanelButton, PanelChoice, PanelSection } from './controls';
 
 type PhoneSectionProps = { lifecycle: FakeLifecycleService; settings: SettingsStore };
 
 export function PhoneSection({ lifecycle, settings }: PhoneSectionProps): ReactElement {
-  const { size, textSize } = useStore(settings);
+  const { size, storageFailure, textSize } = useStore(settings);
   const { isForeground } = useStore(lifecycle.state);
   return (
     <PanelSection title="Phone">
@@ -37,6 +38,12 @@ export function PhoneSection({ lifecycle, settings }: PhoneSectionProps): ReactE
         options={TEXT_SIZES}
         value={textSize}
         onChange={(value) => settings.setState({ textSize: value })}
+      />
+      <PanelChoice
+        label="Storage failure"
+        options={STORAGE_FAILURES}
+        value={storageFailure}
+        onChange={(value) => settings.setState({ storageFailure: value })}
       />
     </PanelSection>
   );

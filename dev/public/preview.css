@@ -70,7 +70,9 @@ iframe {
   align-items: center;
   justify-content: space-between;
   height: var(--status-bar-height);
-  font-weight: 600;
+  font:
+    600 14px Helvetica,
+    sans-serif;
 }
 
 .battery {

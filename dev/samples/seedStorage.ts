@@ -1,4 +1,5 @@
 import { MAX_PIN_COUNT } from '@/constants/limits';
+import { STORAGE_KEYS } from '@/constants/storageKeys';
 import { createPin } from '@/lib/pins/records';
 import type { Services } from '@/services/Services';
 import { createPreferencesStore } from '@/stores/createPreferencesStore';
@@ -51,4 +52,7 @@ export async function seedStorage(services: Services, scenario: Scenario): Promi
     await preferences.update((state) => ({ ...state, ...scenario.preferences }));
   }
   if (scenario.pins) await seedPins(services, scenario.pins);
+  if (scenario.hasDamagedPins) {
+    await services.storage.writeItems([[`${STORAGE_KEYS.pinChunkPrefix}0`, '{']]);
+  }
 }

@@ -2,38 +2,61 @@ import { clearTraffic, openDirections } from '../e2e/support/directions';
 import { expect, test } from '../e2e/support/fixtures';
 import { captureScene, defineScene } from '../e2e/support/scenes';
 
+/** From here, routes run from west to east, so that the sample region fills the map. */
+const WEST_FIX = { lat: 60.1697, lon: 24.9375 };
+const CAR_NAME = 'Car – Fabianinkatu';
+
 defineScene('directions-walk', { pins: 'sample' }, async (phone) => {
-  await openDirections(phone, 'Harbour Inn', 'Walk');
-  await expect(phone.app.getByRole('group', { name: 'Steps' })).toBeVisible();
+  await openDirections(phone, CAR_NAME, 'Walk');
+  await phone.app.getByRole('group', { name: 'Steps' }).waitFor();
 });
 
 test.describe('traffic', () => {
   test.afterEach(({ request }) => clearTraffic(request));
 
-  defineScene('directions-closed', { pins: 'sample' }, async (phone) => {
+  test('directions-drive', async ({ openPhone }) => {
+    const phone = await openPhone({
+      pins: [{ name: 'Studio', type: 'office', lat: 60.1708, lon: 24.9506 }],
+    });
     const { app } = phone;
-    await openDirections(phone, 'Our flat', 'Drive');
-    await expect(app.getByRole('group', { name: 'Steps' })).toBeVisible();
+    await openDirections(phone, 'Studio', 'Drive');
+    await app.getByRole('group', { name: 'Steps' }).waitFor();
     await captureScene(phone, 'directions-drive');
+
     await phone.selectOption('Shown route', 'congested');
-    await expect(app.getByText(/min faster/)).toBeVisible();
+    await app.getByText(/min faster/).waitFor();
     await captureScene(phone, 'directions-detour');
+
     await phone.selectOption('Shown route', 'closed');
-    await expect(app.getByText('Road closed ahead')).toBeVisible();
+    await app.getByText('Road closed ahead').waitFor();
+    await captureScene(phone, 'directions-closed');
   });
 });
 
-defineScene('directions-departures', { pins: 'sample' }, async (phone) => {
+test('directions-transit', async ({ openPhone }) => {
+  const phone = await openPhone({
+    fix: WEST_FIX,
+    pins: [{ name: 'Market Square', lat: 60.1677, lon: 24.9516 }],
+  });
   const { app } = phone;
-  const itinerary = app.getByRole('group', { name: 'Itinerary' });
-  await openDirections(phone, 'Gym', 'Transit');
-  await expect(itinerary).toBeVisible();
+  const stopButtons = app.getByRole('group', { name: 'Itinerary' }).getByRole('button');
+  await openDirections(phone, 'Market Square', 'Transit');
+  await stopButtons.first().waitFor();
   await captureScene(phone, 'directions-transit');
+
   await app.getByRole('button', { name: /^Departure time/ }).click();
   await captureScene(phone, 'directions-departure-time');
+
   await app.getByRole('button', { name: 'Close' }).click();
-  await itinerary.getByRole('button').first().click();
+  await stopButtons.first().click();
   await expect(app.getByLabel('Loading departures')).toBeHidden();
+  await captureScene(phone, 'departures');
+
+  await app.getByRole('button', { name: 'Close' }).click();
+  await phone.selectOption('Routing', 'failure');
+  await stopButtons.last().click();
+  await app.getByText("Departures couldn't be loaded").waitFor();
+  await captureScene(phone, 'departures-failed');
 });
 
 defineScene('directions-timeline', { pins: 'sample', routing: 'fixed' }, async (phone) => {
@@ -42,45 +65,6 @@ defineScene('directions-timeline', { pins: 'sample', routing: 'fixed' }, async (
   await phone.app.getByRole('button', { name: /^2 stops/ }).click();
 });
 
-defineScene('directions-offline', { pins: 'sample', isOnline: false }, (phone) =>
-  openDirections(phone, 'Harbour Inn', 'Transit'),
+defineScene('directions-loading', { pins: 'sample', routing: 'pending' }, (phone) =>
+  openDirections(phone, CAR_NAME, 'Walk'),
 );
-
-defineScene('directions-stale', { pins: 'sample', routing: 'empty-transit' }, async (phone) => {
-  await openDirections(phone, 'Harbour Inn', 'Transit');
-  await captureScene(phone, 'directions-no-transit');
-  await phone.app.getByRole('button', { name: 'Drive', exact: true }).click();
-  await phone.selectOption('Connection', 'offline');
-});
-
-defineScene('directions-large-text', { pins: 'sample', textSize: '200%' }, async (phone) => {
-  await openDirections(phone, 'Gym', 'Transit');
-  await expect(phone.app.getByRole('group', { name: 'Itinerary' })).toBeAttached();
-  await phone.app.getByRole('button', { name: 'Route details' }).click();
-});
-
-defineScene(
-  'trip-arrival',
-  { pins: [{ name: 'Senate Square', lat: 60.1692, lon: 24.9519 }] },
-  async (phone) => {
-    const { app } = phone;
-    await openDirections(phone, 'Senate Square', 'Drive');
-    await expect(app.getByRole('group', { name: 'Steps' })).toBeVisible();
-    await app.getByRole('button', { name: 'Start' }).click();
-    await app.getByRole('button', { name: 'Continue', exact: true }).click();
-    await captureScene(phone, 'trip-directions');
-    await app.getByRole('button', { name: 'Back' }).click();
-    await app.getByRole('tab', { name: 'Map' }).click();
-    await captureScene(phone, 'trip-map');
-    await phone.selectOption('Position', 'Senate Square');
-  },
-);
-
-defineScene('trip-large-text', { pins: 'sample', textSize: '200%' }, async (phone) => {
-  const { app } = phone;
-  await openDirections(phone, 'Car – Fabianinkatu', 'Drive');
-  await app.getByRole('button', { name: 'Start' }).click();
-  await app.getByRole('button', { name: 'Continue', exact: true }).click();
-  await app.getByRole('button', { name: 'Back' }).click();
-  await app.getByRole('tab', { name: 'Map' }).click();
-});

@@ -1,5 +1,5 @@
 import { test } from '../e2e/support/fixtures';
-import { captureScene, defineScene } from '../e2e/support/scenes';
+import { captureScene, defineScene, disableToastTimeout } from '../e2e/support/scenes';
 
 test('share-place', async ({ openPhone }) => {
   const phone = await openPhone({ pins: 'sample' });
@@ -25,8 +25,7 @@ test('paste', async ({ openPhone }) => {
 defineScene('link-place', {}, (phone) => phone.pressPanelButton('Open link'));
 
 defineScene('link-no-coordinates', {}, async (phone) => {
+  await disableToastTimeout(phone);
   await phone.panel.getByLabel('Link URL').fill('geo:0,0?q=Example+Street+12,+34+Town');
   await phone.pressPanelButton('Open link');
-  // Toasts do not expire in the background.
-  await phone.selectOption('App state', 'background');
 });

@@ -22,9 +22,20 @@ test('pairing', async ({ openPhone }) => {
   await captureScene(phone, 'devices');
 });
 
-defineScene('devices-offline', { pins: 'sample', isOnline: false }, openDevices);
+test('devices-offline', async ({ openPhone }) => {
+  const phone = await openPhone({ pins: 'sample', isOnline: false });
+  await openDevices(phone);
+  await captureScene(phone, 'devices-offline');
 
-test('large text', async ({ openPhone }) => {
+  await pressButton(phone, 'Add a device');
+  await captureScene(phone, 'add-device-offline');
+
+  await pressButton(phone, 'Back');
+  await phone.app.getByRole('switch', { name: 'Sync my pins' }).click();
+  await captureScene(phone, 'devices-sync-off');
+});
+
+test('devices-large-text', async ({ openPhone }) => {
   const phone = await openPhone({ textSize: '200%' });
   await openDevices(phone);
   await captureScene(phone, 'devices-large-text');
@@ -37,6 +48,7 @@ test('large text', async ({ openPhone }) => {
 defineScene('recovery-code', {}, async (phone) => {
   await openDevices(phone);
   await pressButton(phone, 'Recovery code, Not created');
+  await captureScene(phone, 'recovery-code-missing');
   await pressButton(phone, 'Create a code');
   await readCode(phone);
 });

@@ -1,5 +1,8 @@
+import { TOAST_DURATION_MS } from '@/constants/theme';
+
+import { findControlViolations } from './accessibility';
 import { SCREENSHOT_SCALE } from './environment';
-import { type PhoneOptions, test } from './fixtures';
+import { expect, type PhoneOptions, test } from './fixtures';
 import type { Phone } from './Phone';
 
 /** Ordered so that each step changes either the size or the theme, not both. */
@@ -13,8 +16,14 @@ const VARIANTS = [
 /** Layout, safe area and sheet position each follow a resize in a later frame. */
 const LAYOUT_DELAY_MS = 400;
 
-/** Writes screenshots/<name>.<theme>.<size>.png, and all four side by side as <name>.png. */
+const CAPTURE_TIMEOUT_MS = 60_000;
+
+/**
+ * Writes screenshots/<name>.<theme>.<size>.png, and all four side by side as <name>.png.
+ * Fails the test, without stopping it, if a control is not accessible.
+ */
 export async function captureScene(phone: Phone, name: string) {
+  test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
   const images: Buffer[] = [];
   for (const { size, theme } of VARIANTS) {
     await phone.page.emulateMedia({ colorScheme: theme });
@@ -27,6 +36,9 @@ export async function captureScene(phone: Phone, name: string) {
         style: '#phone { border-radius: 0 !important }',
       }),
     );
+    if (theme === 'light') {
+      expect.soft(await findControlViolations(phone), `controls of ${name} at ${size}`).toEqual([]);
+    }
   }
   await phone.page.emulateMedia({ colorScheme: 'light' });
 
@@ -40,6 +52,17 @@ export async function captureScene(phone: Phone, name: string) {
   );
   await overview.getByRole('main').screenshot({ path: `screenshots/${name}.png`, scale: 'css' });
   await overview.close();
+}
+
+/** Keeps every later toast on screen, so that all four captures of a scene show it. */
+export function disableToastTimeout({ app }: Phone) {
+  return app.locator('body').evaluate((_body, toastDurationMs) => {
+    const startTimer = window.setTimeout.bind(window);
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, delayMs?: number, ...parameters: unknown[]) =>
+        delayMs === toastDurationMs ? 0 : startTimer(handler, delayMs, ...parameters),
+    });
+  }, TOAST_DURATION_MS);
 }
 
 /** Opens the app with `options`, runs `arrange` and captures the result. */
