@@ -2,21 +2,28 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from pinward.errors import ApiError
 from pinward.sync.credentials import hash_secret
 from pinward.sync.models import Collection, Device
 
+# Built once, because building a statement costs more than running it.
+HAS_TOKEN = Device.token_hash == bindparam("token_hash")
+DEVICE_QUERY = (
+    select(Device)
+    .where(HAS_TOKEN)
+    .options(joinedload(Device.collection))
+    .execution_options(populate_existing=True)
+)
+COLLECTION_LOCK_QUERY = (
+    select(Collection.id).join(Device).where(HAS_TOKEN).with_for_update(of=Collection)
+)
+
 
 def find_device(session: Session, token: str) -> Device | None:
-    return session.scalar(
-        select(Device)
-        .where(Device.token_hash == hash_secret(token))
-        .options(joinedload(Device.collection))
-        .execution_options(populate_existing=True)
-    )
+    return session.scalar(DEVICE_QUERY, {"token_hash": hash_secret(token)})
 
 
 def authenticate_device(session: Session, token: str) -> Device:
@@ -38,6 +45,6 @@ def lock_collections(session: Session, *collection_ids: UUID) -> None:
 
 def authenticate_and_lock(session: Session, token: str) -> Device:
     """Return the device of `token`, with its collection locked and current."""
-    lock_collections(session, authenticate_device(session, token).collection_id)
+    session.execute(COLLECTION_LOCK_QUERY, {"token_hash": hash_secret(token)})
     # The previous holder of the lock may have changed the collection or revoked the token.
     return authenticate_device(session, token)

@@ -1,10 +1,11 @@
 """Reads and writes of one collection's records."""
 
 from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, any_, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
 
 from pinward.sync.models import PinRow, QuickNavRow
@@ -46,14 +47,19 @@ def upsert_records(
     records: Sequence[PinRecord | QuickNavRecord],
 ) -> None:
     """Write every column, so that a tombstone erases the text and position that it replaces."""
+    statement = _build_upsert(model)
+    empty_row = dict.fromkeys(statement.table.columns.keys()) | {"collection_id": collection_id}
+    session.execute(
+        statement, [empty_row | record.model_dump(by_alias=False) for record in records]
+    )
+
+
+@cache
+def _build_upsert(model: type[PinRow | QuickNavRow]) -> Insert:
     table = model.metadata.tables[model.__tablename__]
     value_columns = [column.name for column in table.columns if not column.primary_key]
     statement = insert(table)
-    statement = statement.on_conflict_do_update(
+    return statement.on_conflict_do_update(
         constraint=table.primary_key,
         set_={name: statement.excluded[name] for name in value_columns},
-    )
-    empty_row = {"collection_id": collection_id, **dict.fromkeys(value_columns)}
-    session.execute(
-        statement, [empty_row | record.model_dump(by_alias=False) for record in records]
     )
