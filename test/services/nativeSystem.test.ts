@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as Haptics from 'expo-haptics';
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { AccessibilityInfo, Appearance, AppState, Platform, Share } from 'react-native';
 
@@ -24,6 +25,7 @@ jest.mock('expo-device', () => ({
   modelName: 'Pixel 9',
 }));
 jest.mock('expo-haptics');
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setStyle: jest.fn() } }));
 jest.mock('expo-splash-screen');
 
 describe('storage', () => {
@@ -100,6 +102,17 @@ describe('appearance', () => {
     createNativeAppearanceService().setAppearance(appearance);
 
     expect(setColorScheme).toHaveBeenLastCalledWith(expected);
+  });
+
+  it("restyles Android's navigation bar after a change", () => {
+    const addChangeListener = jest.spyOn(Appearance, 'addChangeListener');
+    createNativeAppearanceService();
+
+    addChangeListener.mock.lastCall?.[0]({ colorScheme: 'dark' });
+
+    expect(jest.mocked(NavigationBar.setStyle).mock.calls).toEqual(
+      Platform.select({ android: [['auto']], ios: [] }),
+    );
   });
 });
 
