@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useSavePin } from '@/hooks/pins/useSavePin';
 import { useAcquirePosition } from '@/hooks/useAcquirePosition';
@@ -67,11 +66,14 @@ export function useQuickActions(): void {
     }
   }
 
-  const performAction = useLatestCallback((actionId: string) => {
+  const performAction = useEffectEvent((actionId: string) => {
     if (actionId === PIN_HERE_ACTION_ID) saveCurrentPosition().catch(toasts.showWriteError);
     else if (actionId === VIEW_PINS_ACTION_ID) openPinList();
     else openDirections(actionId);
   });
 
-  useEffect(() => quickActions.watchInvocations(performAction), [performAction, quickActions]);
+  useEffect(
+    () => quickActions.watchInvocations((actionId) => performAction(actionId)),
+    [quickActions],
+  );
 }

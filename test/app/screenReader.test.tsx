@@ -43,6 +43,15 @@ it('saves, finds, starts, edits, deletes and undoes through roles, labels and ac
   ]);
 });
 
+it('announces the number of matches of a search', async () => {
+  const { accessibility } = await renderWithScreenReader([buildPin()]);
+  await pressControl('Pins', 'tab');
+
+  await enterText('Search pins', 'gym');
+
+  expect(accessibility.announcements).toEqual([expect.stringMatching(/^0 of 1/)]);
+});
+
 describe('after a delete', () => {
   async function deletePin() {
     const services = await renderWithScreenReader([buildPin()]);
