@@ -35,6 +35,25 @@ def test_street_is_named_when_no_house_is_near(find_address):
     assert find_address((2250, 20)) == {"address": "South Street, Testby", "street": "South Street"}
 
 
+def test_point_on_a_street_ignores_a_farther_house_of_another_street(find_address, osm):
+    osm.add_node((1520, 1280), build_house_tags("5"))
+
+    assert find_address((1503, 1255))["address"] == "Middle Lane, Testby"
+
+
+def test_point_on_a_street_takes_a_house_of_that_street(find_address, osm):
+    osm.add_node((1520, 1280), build_house_tags("5"))
+    osm.add_node((1485, 1215), build_house_tags("2") | {"addr:street": "Middle Lane"})
+
+    assert find_address((1503, 1255))["address"] == "Middle Lane 2, Testby"
+
+
+def test_corner_house_keeps_its_address_beside_another_street(find_address, osm):
+    osm.add_node((1510, 1280), build_house_tags("5"))
+
+    assert find_address((1508, 1279))["address"] == "Hill Street 5, Testby"
+
+
 @pytest.mark.parametrize("position", [(3600, 1200), (50_000, 0)], ids=["remote", "uncovered"])
 def test_address_is_null_when_no_street_is_near(find_address, position):
     assert find_address(position) == {"address": None, "street": None}
