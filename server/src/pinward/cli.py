@@ -18,6 +18,8 @@ from pinward.worker import run_worker
 
 # On a busy host, uvicorn's default of 5 s kills each process while it is still importing.
 PROCESS_RESPONSE_TIMEOUT_SECONDS = 60
+# A client sends only its token. The default would buffer 16 MiB before authentication.
+MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(region_commands)
@@ -47,6 +49,7 @@ def serve_api(
         port=port,
         workers=processes,
         timeout_worker_healthcheck=PROCESS_RESPONSE_TIMEOUT_SECONDS,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         forwarded_allow_ips=settings.trusted_proxies,
         log_config=LOG_CONFIG,
         access_log=False,

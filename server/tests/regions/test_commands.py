@@ -22,12 +22,12 @@ def build_import_arguments(osm, time_zone="Europe/Helsinki"):
     return ["import-region", "town", "--osm", osm, "--timezone", time_zone]
 
 
-def test_import_downloads_a_url(run_command, feed_server, town_osm_path, client):
-    url = feed_server.publish("/town.osm.pbf", town_osm_path.read_bytes())
+def test_import_downloads_a_url_without_a_suffix(run_command, feed_server, town_osm_path, client):
+    url = feed_server.publish("/export?id=7", town_osm_path.read_bytes())
 
     result = run_command(*build_import_arguments(url))
 
-    assert result.output.startswith("Downloading town.osm.pbf\nReading town.osm.pbf\n")
+    assert result.output.startswith("Downloading export\nReading export\n")
     assert post_reverse_geocode(client).json()["street"] == "Main Street"
 
 
@@ -38,6 +38,14 @@ def test_failed_download_is_reported_without_the_urls_query(run_command, feed_se
 
     assert result.exit_code == 1
     assert result.output.endswith("Downloading town.osm.pbf from 127.0.0.1 failed: HTTP 403\n")
+
+
+def test_invalid_name_is_refused_before_any_download(run_command, feed_server):
+    url = feed_server.publish("/town.osm.pbf", b"")
+
+    result = run_command("import-region", "My Town", "--osm", url, "--timezone", "Europe/Oslo")
+
+    assert result.output.startswith("Error: A region name must be")
 
 
 def test_missing_file_is_reported(run_command):

@@ -74,3 +74,19 @@ def test_time_zone_without_a_country_is_refused(import_osm, town_osm_path):
 def test_boundary_file_without_a_country_is_refused(import_osm, town_osm_path):
     with pytest.raises(DataImportError, match="no complete country boundary"):
         import_osm(town_osm_path, boundary_path=town_osm_path)
+
+
+def test_damaged_boundary_file_is_refused_by_name(import_osm, osm_path, town_osm_path):
+    osm_path.write_bytes(town_osm_path.read_bytes()[:-100])
+
+    with pytest.raises(DataImportError, match=r"input\.osm\.pbf is truncated"):
+        import_osm(town_osm_path, boundary_path=osm_path)
+
+
+def test_time_zone_of_the_other_driving_side_is_refused(import_osm, osm_path):
+    osm = build_town()
+    for east in (0, 100):
+        osm.add_rectangle((east, 2000), (east + 30, 2030), {"junction": "roundabout"})
+
+    with pytest.raises(DataImportError, match="contradicts 3 of the 3 roundabouts"):
+        import_osm(osm.write(osm_path), time_zone="Europe/London")

@@ -43,6 +43,12 @@ def copy_current_version(resources):
     return directory
 
 
+def create_unreadable_region(resources):
+    with stage_version(resources, "future") as directory:
+        (directory / "region.json").write_text('{"formatVersion": 2}')
+    return directory
+
+
 def run_killed_import(settings):
     command = [sys.executable, "-c", KILLED_IMPORT_SCRIPT]
     assert subprocess.run(command, env=build_environment(settings)).returncode < 0
@@ -113,7 +119,14 @@ def test_removed_region_leaves_no_addresses(resources, session, town):
 
 
 def test_region_in_an_unknown_format_does_not_stop_the_others(resources, client, town):
-    with stage_version(resources, "future") as directory:
-        (directory / "region.json").write_text('{"formatVersion": 2}')
+    create_unreadable_region(resources)
 
     assert post_route(client).status_code == 200
+
+
+def test_region_in_an_unknown_format_can_be_removed(resources):
+    directory = create_unreadable_region(resources)
+
+    delete_region(resources, "future")
+
+    assert not directory.exists()

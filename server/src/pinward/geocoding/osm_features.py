@@ -6,11 +6,11 @@ from dataclasses import dataclass
 from pathlib import Path
 from statistics import fmean
 
-import osmium
 from osmium.filter import KeyFilter, TagFilter
 from osmium.osm import NODE, Area, Node, TagList, Way
 
 from pinward.geocoding.projection import PlanarPoint, project_nodes, project_position, sample_line
+from pinward.regions.pbf import open_pbf
 
 # In Mercator units, of which one is at most a meter.
 STREET_SAMPLE_SPACING = 20
@@ -33,7 +33,7 @@ class AddressFeature:
 
 def read_address_features(osm_path: Path) -> Iterator[AddressFeature]:
     for osm_object in (
-        osmium.FileProcessor(osm_path)
+        open_pbf(osm_path)
         .with_areas(KeyFilter("addr:housenumber"))
         .with_filter(KeyFilter("addr:housenumber", "highway"))
     ):
@@ -52,7 +52,7 @@ def read_address_features(osm_path: Path) -> Iterator[AddressFeature]:
 def read_settlements(osm_path: Path) -> dict[PlanarPoint, str]:
     return {
         project_position((node.lat, node.lon)): node.tags["name"]
-        for node in osmium.FileProcessor(osm_path, NODE).with_filter(TagFilter(*SETTLEMENT_FILTER))
+        for node in open_pbf(osm_path, NODE).with_filter(TagFilter(*SETTLEMENT_FILTER))
         if isinstance(node, Node) and "name" in node.tags
     }
 

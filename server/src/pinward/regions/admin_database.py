@@ -12,11 +12,12 @@ import osmium
 from osmium.osm.mutable import Node, Relation, Way
 
 from pinward.errors import DataImportError
-from pinward.regions.country import Country, find_country
+from pinward.regions.country import Country, require_country
 from pinward.regions.region import Bounds, Region
 from pinward.regions.valhalla_config import ADMIN_DATABASE_NAME
 from pinward.regions.valhalla_tools import run_valhalla_tool
 
+BOUNDARY_FILE_NAME = "boundary.osm.pbf"
 OVERLAPPING_COUNTRY_QUERY = """
     SELECT 1 FROM admins JOIN idx_admins_geom ON pkid = admins.rowid
     WHERE admin_level = 2 AND xmin <= :east AND xmax >= :west AND ymin <= :north AND ymax >= :south
@@ -28,25 +29,28 @@ def build_admin_database(region: Region, boundary_path: Path | None, config_path
     database_path = config_path.with_name(ADMIN_DATABASE_NAME)
     if boundary_path is None:
         _build_from_time_zone(region, config_path, database_path)
-        return database_path
+    else:
+        _build_from_boundary(region, boundary_path, config_path, database_path)
+    return database_path
 
-    run_valhalla_tool("valhalla_build_admins", config_path, boundary_path.absolute())
+
+def _build_from_boundary(
+    region: Region, boundary_path: Path, config_path: Path, database_path: Path
+) -> None:
+    # Valhalla infers the format from the file's suffix.
+    link = config_path.with_name(BOUNDARY_FILE_NAME)
+    link.symlink_to(boundary_path.absolute())
+    run_valhalla_tool("valhalla_build_admins", config_path, link)
     with closing(sqlite3.connect(database_path)) as database:
         if not database.execute(OVERLAPPING_COUNTRY_QUERY, dict(region.bounds)).fetchone():
             raise DataImportError(
                 f"{boundary_path.name} has no complete country boundary around the extract"
             )
-    return database_path
 
 
 def _build_from_time_zone(region: Region, config_path: Path, database_path: Path) -> None:
-    country = find_country(region.time_zone)
-    if country is None:
-        raise DataImportError(
-            f"Time zone {region.time_zone.key} names no country, so the driving side is unknown. "
-            f"Pass the country's own zone, such as America/New_York, or pass --boundary."
-        )
-    boundary_path = config_path.with_name("boundary.osm.pbf")
+    country = require_country(region.time_zone)
+    boundary_path = config_path.with_name(BOUNDARY_FILE_NAME)
     _write_boundary(boundary_path, country, region.bounds)
     run_valhalla_tool("valhalla_build_admins", config_path, boundary_path)
     # Valhalla looks the driving side up by OpenStreetMap's spelling of the country's name.

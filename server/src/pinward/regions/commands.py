@@ -14,7 +14,7 @@ from rich.table import Table
 
 from pinward.regions.importer import RegionInput, import_region
 from pinward.regions.sources import resolve_source
-from pinward.regions.versions import delete_region
+from pinward.regions.versions import delete_region, parse_region_name
 from pinward.resources import load_resources
 
 app = typer.Typer()
@@ -54,7 +54,7 @@ def show_progress() -> Iterator[Callable[[str], None]]:
 
 @app.command("import-region")
 def run_import(
-    name: str,
+    name: Annotated[str, typer.Argument(callback=parse_region_name)],
     osm: Annotated[str, typer.Option(help="File or URL of an OpenStreetMap extract (.osm.pbf).")],
     timezone: Annotated[
         ZoneInfo, typer.Option(parser=parse_time_zone, metavar="ZONE", help="IANA time zone.")
@@ -97,6 +97,6 @@ def list_regions() -> None:
 
 @app.command("remove-region")
 def remove_region(name: str) -> None:
-    """Delete a region's routing graph, timetable and addresses."""
+    """Delete a region's routing graph, timetable, addresses and feed settings."""
     delete_region(load_resources(), name)
     typer.echo(f"Removed region {name}.")

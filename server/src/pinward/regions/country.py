@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from importlib.resources import files
 from zoneinfo import ZoneInfo
 
+from pinward.errors import DataImportError
+
 LEFT_HAND_TRAFFIC_CODES = (
     "AG AI AU BB BD BM BN BS BT BW CC CK CX CY DM FJ FK GB GD GG GS GY HK ID IE IM IN JE JM JP KE "
     "KI KN KY LC LK LS MO MS MT MU MV MW MY MZ NA NF NP NR NU NZ PG PK PN SB SC SG SH SR SZ TC TH "
@@ -36,6 +38,16 @@ def find_country(time_zone: ZoneInfo) -> Country | None:
         if zone_name == time_zone.key:
             return Country(iso_code, names_by_code[iso_code])
     return None
+
+
+def require_country(time_zone: ZoneInfo) -> Country:
+    country = find_country(time_zone)
+    if country is None:
+        raise DataImportError(
+            f"Time zone {time_zone.key} names no country, so the driving side is unknown. "
+            f"Pass the country's own zone, such as America/New_York, or pass --boundary."
+        )
+    return country
 
 
 def _read_tzdata_table(file_name: str) -> list[list[str]]:

@@ -6,12 +6,12 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from pathlib import Path
 
-import osmium
 from osmium.filter import EntityFilter, KeyFilter
 from osmium.osm import NODE, WAY, Box, Location, Way
 
 from pinward.errors import DataImportError
 from pinward.geometry import METERS_PER_DEGREE, LatLon
+from pinward.regions.pbf import open_pbf, report_damaged_pbf
 from pinward.regions.region import Bounds
 from pinward.regions.valhalla_config import MAX_SNAP_DISTANCE_METERS
 
@@ -31,24 +31,15 @@ class ExtractSummary:
 
 def inspect_extract(osm_path: Path) -> ExtractSummary:
     """Raise DataImportError if the file is damaged, unsorted or without streets."""
-    if osm_path.suffix != ".pbf":
-        raise DataImportError(
-            f"{osm_path.name} is not an OpenStreetMap PBF file (.osm.pbf). "
-            f"`osmium cat` converts other OpenStreetMap formats."
-        )
-    try:
+    with report_damaged_pbf(osm_path):
         _check_object_order(osm_path)
         return _summarize_streets(osm_path)
-    except RuntimeError as error:
-        raise DataImportError(
-            f"{osm_path.name} is truncated or is not an OpenStreetMap PBF file: {error}"
-        ) from error
 
 
 def _check_object_order(osm_path: Path) -> None:
     """Reject the input on which Valhalla's tile builder aborts."""
     previous_key = (0, 0)
-    for osm_object in osmium.FileProcessor(osm_path):
+    for osm_object in open_pbf(osm_path):
         if osm_object.id < 0:
             raise DataImportError(
                 f"{osm_path.name} has negative ids. "
@@ -68,7 +59,7 @@ def _summarize_streets(osm_path: Path) -> ExtractSummary:
     street_points: list[LatLon] = []
     latest_edit_at = MISSING_TIMESTAMP
     for way in (
-        osmium.FileProcessor(osm_path, NODE | WAY)
+        open_pbf(osm_path, NODE | WAY)
         .with_locations()
         .with_filter(EntityFilter(WAY))
         .with_filter(KeyFilter("highway"))

@@ -1,22 +1,20 @@
 """The steps of a region import."""
 
-import re
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
-from pinward.errors import DataImportError
 from pinward.geocoding.importer import import_addresses
+from pinward.regions.driving_side import check_driving_side
 from pinward.regions.extract import inspect_extract
+from pinward.regions.pbf import check_pbf
 from pinward.regions.region import MANIFEST_NAME, Region, RegionManifest
 from pinward.regions.routing_check import check_routing
 from pinward.regions.tiles import build_tiles
 from pinward.regions.versions import stage_version
 from pinward.resources import Resources
 from pinward.transit.importer.service import import_timetable
-
-REGION_NAME_PATTERN = re.compile(r"[a-z0-9][a-z0-9-]{0,39}")
 
 
 @dataclass(frozen=True)
@@ -32,16 +30,15 @@ def import_region(
     resources: Resources, region_input: RegionInput, report_progress: Callable[[str], None]
 ) -> Region:
     """Build a new version of the region and serve it. On failure the old one keeps serving."""
-    if not REGION_NAME_PATTERN.fullmatch(region_input.name):
-        raise DataImportError(
-            f"A region name must be 1 to 40 lowercase letters, digits and hyphens, "
-            f"got {region_input.name!r}"
-        )
     osm_path = region_input.osm_path
 
     with stage_version(resources, region_input.name) as directory:
         report_progress(f"Reading {osm_path.name}")
         summary = inspect_extract(osm_path)
+        if region_input.boundary_path:
+            check_pbf(region_input.boundary_path)
+        else:
+            check_driving_side(osm_path, region_input.time_zone)
         manifest = RegionManifest(
             bounds=summary.bounds,
             time_zone=region_input.time_zone,

@@ -16,6 +16,7 @@ from osmium.osm import WAY, TagList, Way
 
 from pinward.geocoding.osm_features import is_named_street
 from pinward.geocoding.projection import PlanarPoint, project_distance, project_nodes, sample_line
+from pinward.regions.pbf import open_pbf
 from pinward.regions.region import Bounds
 
 PATH_CLASSES = {"footway", "cycleway", "path"}
@@ -88,7 +89,7 @@ def write_with_sidewalk_names(osm_path: Path, output_path: Path, bounds: Bounds)
 
 
 def _read_ways(osm_path: Path) -> osmium.FileProcessor:
-    return osmium.FileProcessor(osm_path).with_locations().with_filter(EntityFilter(WAY))
+    return open_pbf(osm_path).with_locations().with_filter(EntityFilter(WAY))
 
 
 def _needs_name(tags: TagList) -> bool:

@@ -6,6 +6,7 @@ rename switches both, and a killed import leaves only an unreferenced version be
 
 import fcntl
 import os
+import re
 import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -20,12 +21,21 @@ from pinward.resources import Resources
 # The replaced version stays for requests in flight and for hosts that have not copied the new one.
 PREVIOUS_LINK_NAME = "previous"
 VERSION_PREFIX = "version-"
+REGION_NAME_PATTERN = re.compile(r"[a-z0-9][a-z0-9-]{0,39}")
+
+
+def parse_region_name(name: str) -> str:
+    if not REGION_NAME_PATTERN.fullmatch(name):
+        raise DataImportError(
+            f"A region name must be 1 to 40 lowercase letters, digits and hyphens, got {name!r}"
+        )
+    return name
 
 
 @contextmanager
 def stage_version(resources: Resources, name: str) -> Iterator[Path]:
     """Yield an empty version directory and make it current if the block succeeds."""
-    region_directory = resources.regions.directory / name
+    region_directory = resources.regions.directory / parse_region_name(name)
     with _lock_region(region_directory):
         _delete_unlinked_versions(resources, region_directory)
         version_directory = region_directory / f"{VERSION_PREFIX}{uuid4().hex[:12]}"
@@ -38,14 +48,14 @@ def stage_version(resources: Resources, name: str) -> Iterator[Path]:
 
 
 def delete_region(resources: Resources, name: str) -> None:
-    """Delete every version of the region, its addresses and its feed settings."""
-    region = resources.regions.find_region(name)
-    if region is None:
+    """Delete the region's versions, addresses and feed settings, even if it cannot be served."""
+    region_directory = resources.regions.directory / parse_region_name(name)
+    if not region_directory.exists():
         raise DataImportError(f"No region is named {name!r}")
-    with _lock_region(region.state_directory):
+    with _lock_region(region_directory):
         delete_addresses(resources.engine, name, retained_versions=set())
-        (region.state_directory / CURRENT_LINK_NAME).unlink()
-        shutil.rmtree(region.state_directory)
+        (region_directory / CURRENT_LINK_NAME).unlink(missing_ok=True)
+        shutil.rmtree(region_directory)
 
 
 @contextmanager
