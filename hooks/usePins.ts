@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { isLivePin } from '@/lib/pins/records';
+import { findLivePin } from '@/lib/pins/records';
 import type { Pin } from '@/types/pin';
 
 import { useStores } from './useStores';
@@ -11,8 +11,5 @@ export function usePins(): readonly Pin[] {
 
 /** Null when the pin does not exist or is deleted. */
 export function usePin(pinId: string | null): Pin | null {
-  return useStore(useStores().pins, ({ records }) => {
-    const record = pinId === null ? undefined : records.get(pinId);
-    return isLivePin(record) ? record : null;
-  });
+  return useStore(useStores().pins, ({ records }) => findLivePin(records, pinId));
 }

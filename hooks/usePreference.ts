@@ -12,7 +12,7 @@ export function usePreference<Key extends keyof Preferences>(
   const value = useStore(preferences, (state) => state[key]);
 
   function setValue(nextValue: Preferences[Key]): void {
-    preferences.update((state) => ({ ...state, [key]: nextValue })).catch(toasts.showWriteError);
+    preferences.setFields({ [key]: nextValue }).catch(toasts.showWriteError);
   }
 
   return [value, setValue];

@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit';
 
 import { QUICK_NAV_LABELS } from '@/constants/labels';
 import type { Destination } from '@/types/destination';
-import type { Pin } from '@/types/pin';
+import type { Pin, PinRecords } from '@/types/pin';
 import {
   QUICK_NAV_SLOTS,
   type QuickNavRecords,
@@ -11,8 +11,9 @@ import {
 } from '@/types/quickNav';
 import type { TravelMode } from '@/types/travel';
 
-import { toPoint } from './geo';
-import { toDestination } from './pins/records';
+import { isSamePoint, toPoint } from './geo';
+import { findLivePin, toDestination } from './pins/records';
+import { getAutomaticUpdatedAt } from './time';
 
 export function selectSlotSetting(
   records: QuickNavRecords,
@@ -38,4 +39,21 @@ export function toSlotDestination(setting: QuickNavSetting, pin: Pin | null): De
   return pin
     ? { ...toDestination(pin), name }
     : { ...toPoint(setting), pinId: null, type: 'other', name };
+}
+
+/** Copies each live pin's position to its slots. Returns `records` itself when none has moved. */
+export function moveSlotsToPins(records: QuickNavRecords, pinRecords: PinRecords): QuickNavRecords {
+  let nextRecords = records;
+  for (const setting of selectSlotSettings(records)) {
+    const pin = findLivePin(pinRecords, setting.pinId);
+    if (!pin || isSamePoint(setting, pin)) continue;
+    const movedSetting: QuickNavSetting = {
+      ...setting,
+      ...toPoint(pin),
+      updatedAt: getAutomaticUpdatedAt(setting.updatedAt),
+      syncState: 'local',
+    };
+    nextRecords = { ...nextRecords, [setting.slot]: movedSetting };
+  }
+  return nextRecords;
 }

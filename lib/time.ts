@@ -12,3 +12,8 @@ export function getNextUpdatedAt(previousUpdatedAt: string | undefined, nowMs: n
   const earliestMs = previousUpdatedAt ? Date.parse(previousUpdatedAt) + 1 : nowMs;
   return toTimestamp(Math.max(nowMs, earliestMs));
 }
+
+/** For a change that the app makes by itself. It loses to any user's edit or delete elsewhere. */
+export function getAutomaticUpdatedAt(previousUpdatedAt: string): string {
+  return toTimestamp(Date.parse(previousUpdatedAt) + 1);
+}

@@ -20,6 +20,7 @@ type LocationState = {
   fix: PositionFix | null;
 };
 
+/** No method rejects: after a failed permission call, `access` stays as it was. */
 export type LocationStore = ReadableStore<LocationState> & {
   refreshAccess(): Promise<void>;
   requestAccess(): Promise<void>;
@@ -49,7 +50,9 @@ export function createLocationStore(
     try {
       stopWatching = await location.watchPosition(setFix);
       const lastKnownFix = await location.getLastKnownFix();
-      if (lastKnownFix && !store.getState().fix) setFix(lastKnownFix);
+      // Another app, such as the maps app during a drive, may have obtained a later fix.
+      const latestFixMs = store.getState().fix?.timestampMs ?? 0;
+      if (lastKnownFix && lastKnownFix.timestampMs > latestFixMs) setFix(lastKnownFix);
     } catch {
       // Both calls reject when location was switched off after the last access check.
       store.setState({ access: 'disabled', fix: null });
@@ -70,13 +73,14 @@ export function createLocationStore(
     });
   }
 
-  function setAccess(access: LocationAccess): void {
+  async function updateAccess(pendingAccess: Promise<LocationAccess>): Promise<void> {
+    const access = await pendingAccess.catch(() => store.getState().access);
     store.setState(({ fix }) => ({ access, fix: canLocate(access) ? fix : null }));
     void updateSubscription();
   }
 
-  async function refreshAccess(): Promise<void> {
-    setAccess(await location.getAccess());
+  function refreshAccess(): Promise<void> {
+    return updateAccess(location.getAccess());
   }
 
   function retainUpdates(): Unsubscribe {
@@ -120,7 +124,7 @@ export function createLocationStore(
   return {
     ...store,
     refreshAccess,
-    requestAccess: async () => setAccess(await location.requestAccess()),
+    requestAccess: () => updateAccess(location.requestAccess()),
     retainUpdates,
     acquireFix,
   };

@@ -1,12 +1,11 @@
+import { noop } from 'es-toolkit';
 import { z } from 'zod';
 
 import { STORAGE_KEYS } from '@/constants/storageKeys';
-import { isSamePoint, toPoint } from '@/lib/geo';
-import { selectSlotSettings } from '@/lib/quickNav';
+import { moveSlotsToPins, selectSlotSettings } from '@/lib/quickNav';
 import { pointSchema, syncStateSchema, timestampSchema } from '@/lib/schemas';
 import { getNextUpdatedAt } from '@/lib/time';
 import type { StorageService } from '@/services/storage/StorageService';
-import type { Point } from '@/types/geo';
 import {
   QUICK_NAV_SLOTS,
   type QuickNavRecord,
@@ -17,6 +16,7 @@ import {
 import { TRAVEL_MODES, type TravelMode } from '@/types/travel';
 
 import { createPersistedStore, type PersistedStore } from './persistence/createPersistedStore';
+import type { PinStore } from './pins/createPinStore';
 
 type SlotValue = Pick<QuickNavSetting, 'pinId' | 'lat' | 'lon' | 'defaultMode'>;
 
@@ -24,8 +24,8 @@ export type QuickNavStore = PersistedStore<QuickNavRecords> & {
   /** A null `value` clears the slot. */
   setSlot(slot: QuickNavSlot, value: SlotValue | null): Promise<void>;
   setDefaultMode(defaultMode: TravelMode): Promise<void>;
-  /** Copies a pin's new position to its slots, which keep it if the pin is later deleted. */
-  moveSlotsOfPin(pinId: string, point: Point): Promise<void>;
+  /** Keeps each slot at its pin's position, which it retains when the pin is deleted. */
+  followPins(pins: PinStore): void;
 };
 
 const metadata = {
@@ -59,6 +59,15 @@ function replaceSlot(
   return { ...records, [slot]: record };
 }
 
+function replaceDefaultMode(records: QuickNavRecords, defaultMode: TravelMode): QuickNavRecords {
+  let nextRecords = records;
+  for (const setting of selectSlotSettings(records)) {
+    if (setting.defaultMode === defaultMode) continue;
+    nextRecords = replaceSlot(nextRecords, setting.slot, { ...setting, defaultMode });
+  }
+  return nextRecords;
+}
+
 export function createQuickNavStore(storage: StorageService): QuickNavStore {
   const store = createPersistedStore<QuickNavRecords>({
     storage,
@@ -67,28 +76,15 @@ export function createQuickNavStore(storage: StorageService): QuickNavStore {
     initialState: { home: null, work: null },
   });
 
-  function updateSettings(
-    isAffected: (setting: QuickNavSetting) => boolean,
-    changes: Partial<SlotValue>,
-  ): Promise<void> {
-    return store.update((records) => {
-      let nextRecords = records;
-      for (const setting of selectSlotSettings(records).filter(isAffected)) {
-        nextRecords = replaceSlot(nextRecords, setting.slot, { ...setting, ...changes });
-      }
-      return nextRecords;
-    });
-  }
-
   return {
     ...store,
     setSlot: (slot, value) => store.update((records) => replaceSlot(records, slot, value)),
-    setDefaultMode: (defaultMode) =>
-      updateSettings((setting) => setting.defaultMode !== defaultMode, { defaultMode }),
-    moveSlotsOfPin: (pinId, point) =>
-      updateSettings(
-        (setting) => setting.pinId === pinId && !isSamePoint(setting, point),
-        toPoint(point),
-      ),
+    setDefaultMode: (mode) => store.update((records) => replaceDefaultMode(records, mode)),
+    followPins(pins) {
+      pins.subscribe(() => {
+        // After a failed write, the next pin change or launch moves the slots.
+        store.update((records) => moveSlotsToPins(records, pins.getState().records)).catch(noop);
+      });
+    },
   };
 }

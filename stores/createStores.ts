@@ -50,6 +50,7 @@ export function createStores(services: Services): Stores {
   const pins = createPinStore(storage);
   const profile = createProfileStore(storage, services.device);
   const quickNav = createQuickNavStore(storage);
+  quickNav.followPins(pins);
 
   return {
     addresses: createAddressLookup(services.routing, pins, queryClient),

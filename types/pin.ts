@@ -31,6 +31,9 @@ export type PinTombstone = { id: string; updatedAt: string; deleted: true; syncS
 
 export type PinRecord = Pin | PinTombstone;
 
+/** Pins and tombstones by id. */
+export type PinRecords = ReadonlyMap<string, PinRecord>;
+
 /** Initial values of Save Pin. Without `point`, the sheet follows the current position. */
 export type PinDraft = { point?: Point; name?: string; type?: PinType };
 

@@ -20,7 +20,7 @@ export function BatteryScreen({ navigation }: ScreenProps<'Battery'>): ReactElem
   const isAcknowledged = useStore(profile, (state) => state.batteryNoticeAck);
 
   function setAcknowledged(batteryNoticeAck: boolean): void {
-    profile.update((state) => ({ ...state, batteryNoticeAck })).catch(toasts.showWriteError);
+    profile.setFields({ batteryNoticeAck }).catch(toasts.showWriteError);
   }
 
   return (

@@ -25,7 +25,7 @@ export function PermissionScreen(): ReactElement {
     async mutationFn() {
       // After a failed request, the map's banner offers it again.
       await location.requestAccess().catch(noop);
-      await profile.update((state) => ({ ...state, permissionScreenSeen: true }));
+      await profile.setFields({ permissionScreenSeen: true });
     },
     onError: toasts.showWriteError,
   });

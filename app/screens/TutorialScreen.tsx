@@ -8,7 +8,7 @@ export function TutorialScreen(): ReactElement {
   const { profile, toasts } = useStores();
 
   function finishTutorial(): void {
-    profile.update((state) => ({ ...state, tutorialSeen: true })).catch(toasts.showWriteError);
+    profile.setFields({ tutorialSeen: true }).catch(toasts.showWriteError);
   }
 
   return <Tutorial onFinish={finishTutorial} />;

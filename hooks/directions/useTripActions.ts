@@ -33,7 +33,7 @@ export function useTripActions(): TripActions {
     if (location.getState().access !== 'precise') return false;
     if (profile.getState().batteryNoticeAck) return true;
     if (!(await dialog.requestConfirmation(BATTERY_NOTICE))) return false;
-    profile.update((state) => ({ ...state, batteryNoticeAck: true })).catch(toasts.showWriteError);
+    profile.setFields({ batteryNoticeAck: true }).catch(toasts.showWriteError);
     return true;
   }
 

@@ -2,7 +2,7 @@ import { PIN_TYPE_LABELS } from '@/constants/labels';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import type { Destination } from '@/types/destination';
 import type { Point } from '@/types/geo';
-import type { Pin, PinEdit, PinRecord, PinTombstone, PinType } from '@/types/pin';
+import type { Pin, PinEdit, PinRecord, PinRecords, PinTombstone, PinType } from '@/types/pin';
 import type { TravelMode } from '@/types/travel';
 
 import { formatCoordinates } from '../format/coordinates';
@@ -12,6 +12,12 @@ import { getNextUpdatedAt, toTimestamp } from '../time';
 
 export function isLivePin(record: PinRecord | undefined): record is Pin {
   return record?.deleted === false;
+}
+
+/** Null when the pin does not exist or is deleted. */
+export function findLivePin(records: PinRecords, pinId: string | null): Pin | null {
+  const record = pinId === null ? undefined : records.get(pinId);
+  return isLivePin(record) ? record : null;
 }
 
 export function buildDefaultName(type: PinType, point: Point, street: string | null): string {

@@ -15,6 +15,7 @@ export type PersistedStore<State> = ReadableStore<State> & {
    * as it was. Returning the same object writes nothing.
    */
   update(getNextState: (state: State) => State): Promise<void>;
+  setFields(fields: Partial<State>): Promise<void>;
 };
 
 type Options<State> = {
@@ -22,6 +23,8 @@ type Options<State> = {
   key: string;
   schema: z.ZodType<State>;
   initialState: State;
+  /** Replaces a damaged value. Defaults to `initialState`. */
+  fallbackState?: State;
 };
 
 /** A store whose whole state is one versioned, validated storage value. */
@@ -30,6 +33,7 @@ export function createPersistedStore<State extends object>({
   key,
   schema,
   initialState,
+  fallbackState = initialState,
 }: Options<State>): PersistedStore<State> {
   const store = createStore<State>(() => initialState);
   const mutex = new Mutex();
@@ -42,7 +46,7 @@ export function createPersistedStore<State extends object>({
       const result = decodeEnvelope(text, schema);
       if (result.isDamaged) {
         await storage.writeItems([buildQuarantineEntry(key, text)]);
-        await writeState(initialState);
+        await writeState(fallbackState);
       } else {
         store.setState(result.data, true);
       }
@@ -55,14 +59,18 @@ export function createPersistedStore<State extends object>({
     store.setState(state, true);
   }
 
+  function update(getNextState: (state: State) => State): Promise<void> {
+    return mutex.runExclusive(async () => {
+      await ensureLoaded();
+      const nextState = getNextState(store.getState());
+      if (nextState !== store.getState()) await writeState(nextState);
+    });
+  }
+
   return {
     ...store,
     load: () => mutex.runExclusive(ensureLoaded),
-    update: (getNextState) =>
-      mutex.runExclusive(async () => {
-        await ensureLoaded();
-        const nextState = getNextState(store.getState());
-        if (nextState !== store.getState()) await writeState(nextState);
-      }),
+    update,
+    setFields: (fields) => update((state) => ({ ...state, ...fields })),
   };
 }

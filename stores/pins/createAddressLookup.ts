@@ -2,8 +2,9 @@ import { type QueryClient, queryOptions, type UseQueryOptions } from '@tanstack/
 
 import { formatCoordinates } from '@/lib/format/coordinates';
 import { toPoint } from '@/lib/geo';
-import { applyPinEdit, buildDefaultName, isLivePin } from '@/lib/pins/records';
+import { buildDefaultName, findLivePin } from '@/lib/pins/records';
 import { sortPinsByActivity } from '@/lib/pins/sort';
+import { getAutomaticUpdatedAt } from '@/lib/time';
 import type { RoutingService } from '@/services/routing/RoutingService';
 import type { Point } from '@/types/geo';
 import type { GeocodedAddress, Pin } from '@/types/pin';
@@ -55,9 +56,10 @@ export function createAddressLookup(
     if (!street || pin.name !== buildDefaultName(pin.type, pin, null)) return;
     const name = buildDefaultName(pin.type, pin, street);
     await pins.commitChanges((records) => {
-      const currentPin = records.get(pin.id);
-      const isUnedited = isLivePin(currentPin) && currentPin.updatedAt === pin.updatedAt;
-      return isUnedited ? [applyPinEdit(currentPin, { name }, Date.now())] : [];
+      const currentPin = findLivePin(records, pin.id);
+      if (currentPin?.updatedAt !== pin.updatedAt) return [];
+      const updatedAt = getAutomaticUpdatedAt(pin.updatedAt);
+      return [{ ...currentPin, name, updatedAt, syncState: 'local' }];
     });
   }
 

@@ -7,22 +7,20 @@ import { PinLimitError, PinNotFoundError } from '@/lib/pins/errors';
 import {
   applyPinEdit,
   createTombstone,
+  findLivePin,
   isLivePin,
   recordPinUse,
   restoreDeletedPin,
 } from '@/lib/pins/records';
 import type { StorageService } from '@/services/storage/StorageService';
 import type { Point } from '@/types/geo';
-import type { Pin, PinEdit, PinRecord } from '@/types/pin';
+import type { Pin, PinEdit, PinRecord, PinRecords } from '@/types/pin';
 import type { TravelMode } from '@/types/travel';
 
 import type { ReadableStore } from '../ReadableStore';
 import { createPinChunks } from './createPinChunks';
 
-type PinRecords = ReadonlyMap<string, PinRecord>;
-
 type PinState = {
-  /** Pins and tombstones by id. */
   records: PinRecords;
   /** The live pins, in no particular order. An unchanged pin keeps its object identity. */
   pins: readonly Pin[];
@@ -97,15 +95,15 @@ export function createPinStore(storage: StorageService): PinStore {
 
     editPin: (pinId, changes) =>
       commitChanges((records) => {
-        const pin = records.get(pinId);
-        if (!isLivePin(pin)) throw new PinNotFoundError(pinId);
+        const pin = findLivePin(records, pinId);
+        if (!pin) throw new PinNotFoundError(pinId);
         return [applyPinEdit(pin, changes, Date.now())];
       }),
 
     async deletePins(pinIds) {
       let deletedPins: Pin[] = [];
       await commitChanges((records) => {
-        deletedPins = pinIds.map((pinId) => records.get(pinId)).filter(isLivePin);
+        deletedPins = pinIds.flatMap((pinId) => findLivePin(records, pinId) ?? []);
         return deletedPins.map((pin) => createTombstone(pin, Date.now()));
       });
       return deletedPins;
@@ -123,14 +121,14 @@ export function createPinStore(storage: StorageService): PinStore {
 
     markUsed: (pinId, mode, usedAtMs = Date.now()) =>
       commitChanges((records) => {
-        const pin = records.get(pinId);
-        return isLivePin(pin) ? [recordPinUse(pin, mode, usedAtMs)] : [];
+        const pin = findLivePin(records, pinId);
+        return pin ? [recordPinUse(pin, mode, usedAtMs)] : [];
       }),
 
     fillAddress: (pinId, point, address) =>
       commitChanges((records) => {
-        const pin = records.get(pinId);
-        const isPending = isLivePin(pin) && pin.address === null && isSamePoint(pin, point);
+        const pin = findLivePin(records, pinId);
+        const isPending = pin?.address === null && isSamePoint(pin, point);
         return isPending ? [{ ...pin, address, syncState: 'local' }] : [];
       }),
   };

@@ -7,7 +7,7 @@ import { createPersistedStore, type PersistedStore } from '../persistence/create
 
 const settingsSchema = z.object({
   /** An unreadable choice may have been "off". */
-  isEnabled: z.boolean().default(true).catch(false),
+  isEnabled: z.boolean().catch(false),
   /** True while a token should be in the secure store, which a restored backup does not include. */
   isRegistered: z.boolean().catch(false),
   tokenLoss: z.enum(['revoked', 'missing']).nullable().catch(null),
@@ -19,19 +19,14 @@ const settingsSchema = z.object({
 
 type SyncSettings = z.infer<typeof settingsSchema>;
 
-export type SyncSettingsStore = PersistedStore<SyncSettings> & {
-  setFields(fields: Partial<SyncSettings>): Promise<void>;
-};
+export type SyncSettingsStore = PersistedStore<SyncSettings>;
 
 export function createSyncSettingsStore(storage: StorageService): SyncSettingsStore {
-  const store = createPersistedStore({
+  return createPersistedStore({
     storage,
     key: STORAGE_KEYS.sync,
     schema: settingsSchema,
-    initialState: settingsSchema.parse({}),
+    initialState: settingsSchema.parse({ isEnabled: true }),
+    fallbackState: settingsSchema.parse({}),
   });
-  return {
-    ...store,
-    setFields: (fields) => store.update((settings) => ({ ...settings, ...fields })),
-  };
 }

@@ -95,10 +95,7 @@ export function createSyncStore({ queryClient, ...dependencies }: Dependencies):
 
     eraseCollection: () => session.sendFinalRequest((token) => sync.eraseCollection(token)),
 
-    async restoreLostEdit(pinId, lostEdit) {
-      await pins.editPin(pinId, lostEdit);
-      await quickNav.moveSlotsOfPin(pinId, lostEdit);
-    },
+    restoreLostEdit: pins.editPin,
 
     dismissLostEdit: (pinId) =>
       pins.commitChanges((records) => [records.get(pinId)].filter(isLivePin).map(discardLostEdit)),

@@ -1,4 +1,4 @@
-import { isLivePin } from '@/lib/pins/records';
+import { findLivePin } from '@/lib/pins/records';
 import { selectDefaultMode, selectSlotSettings, toSlotDestination } from '@/lib/quickNav';
 import type { Destination } from '@/types/destination';
 import type { QuickNavSlot } from '@/types/quickNav';
@@ -13,12 +13,9 @@ export function selectSlotQueries({
   pins,
   quickNav,
 }: Pick<Stores, 'pins' | 'quickNav'>): SlotQuery[] {
-  return selectSlotSettings(quickNav.getState()).map((setting) => {
-    const record = setting.pinId === null ? undefined : pins.getState().records.get(setting.pinId);
-    return {
-      slot: setting.slot,
-      destination: toSlotDestination(setting, isLivePin(record) ? record : null),
-      mode: selectDefaultMode(quickNav.getState(), setting.defaultMode),
-    };
-  });
+  return selectSlotSettings(quickNav.getState()).map((setting) => ({
+    slot: setting.slot,
+    destination: toSlotDestination(setting, findLivePin(pins.getState().records, setting.pinId)),
+    mode: selectDefaultMode(quickNav.getState(), setting.defaultMode),
+  }));
 }

@@ -17,8 +17,7 @@ describe('check 8: QuickNav', () => {
 
   it('opens Directions in the default mode', async () => {
     await renderApp({
-      arrange: (_services, { preferences }) =>
-        preferences.update((state) => ({ ...state, defaultMode: 'walk' })),
+      arrange: (_services, { preferences }) => preferences.setFields({ defaultMode: 'walk' }),
     });
     await pressControl('Set Home');
     await pressControl('Use current location');

@@ -1,8 +1,9 @@
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 import { createEnvironmentStore } from '@/stores/createEnvironmentStore';
 import { createLocationStore } from '@/stores/createLocationStore';
 
-import { buildFix, NOW_MS } from '../support/builders';
+import { buildFix, buildPointNorth, NOW_MS } from '../support/builders';
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 
@@ -62,7 +63,33 @@ it('drops the fix when the permission was revoked in the background', async () =
   expect(store.getState()).toEqual({ access: 'denied', fix: null });
 });
 
+it('keeps the access when the permission check fails', async () => {
+  const { store, location } = await createStore();
+  jest.spyOn(location, 'getAccess').mockRejectedValue(new Error('No activity'));
+
+  await store.refreshAccess();
+
+  expect(store.getState().access).toBe('precise');
+});
+
 describe('acquireFix', () => {
+  it("prefers the system's last known fix to an older one of its own", async () => {
+    const { store, location } = await createStore();
+    await store.acquireFix();
+    await jest.advanceTimersByTimeAsync(2 * HOUR_MS);
+    const systemFix = buildFix({
+      ...buildPointNorth(9000),
+      timestampMs: Date.now() - 2 * MINUTE_MS,
+    });
+    jest.spyOn(location, 'getLastKnownFix').mockResolvedValue(systemFix);
+    location.setFix(null);
+
+    const pendingFix = store.acquireFix();
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await pendingFix).toEqual(systemFix);
+  });
+
   it('waits for an accurate fix', async () => {
     const { store, location } = await createStore();
     location.setFix(buildFix({ accuracyMeters: 400 }));

@@ -19,7 +19,7 @@ it('keeps the valid fields beside an invalid one', async () => {
 it('reads the stored value before the first update', async () => {
   const { store } = createStore('{"version":1,"data":{"appearance":"dark"}}');
 
-  await store.update((state) => ({ ...state, unitSystem: 'imperial' }));
+  await store.setFields({ unitSystem: 'imperial' });
 
   expect(store.getState()).toMatchObject({ appearance: 'dark', unitSystem: 'imperial' });
 });
@@ -28,9 +28,7 @@ it('keeps its state when a write fails', async () => {
   const { storage, store } = createStore('{"version":1,"data":{}}');
   storage.setFailure('write');
 
-  await expect(store.update((state) => ({ ...state, appearance: 'dark' }))).rejects.toThrow(
-    'write failure',
-  );
+  await expect(store.setFields({ appearance: 'dark' })).rejects.toThrow('write failure');
 
   expect(store.getState().appearance).toBe('system');
 });

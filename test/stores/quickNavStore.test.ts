@@ -1,19 +1,25 @@
-import { createFakeStorageService } from '@/dev/fakes/createFakeStorageService';
+import { toPoint } from '@/lib/geo';
 import { selectDefaultMode } from '@/lib/quickNav';
-import { createQuickNavStore } from '@/stores/createQuickNavStore';
 
-async function createStoreWithHome() {
-  const store = createQuickNavStore(createFakeStorageService());
-  await store.setSlot('home', { pinId: 'flat', lat: 60, lon: 25, defaultMode: 'drive' });
-  return store;
+import { buildPin, buildPointNorth } from '../support/builders';
+import { launchStores } from '../support/launchStores';
+
+const FLAT = buildPin({ name: 'Flat' });
+const OFFICE = buildPin({ name: 'Office' });
+
+async function launchWithHome() {
+  const stores = await launchStores();
+  await stores.pins.addPins([FLAT, OFFICE]);
+  await stores.quickNav.setSlot('home', { ...toPoint(FLAT), pinId: FLAT.id, defaultMode: 'drive' });
+  return stores;
 }
 
 it('keeps no coordinates in a cleared slot', async () => {
-  const store = await createStoreWithHome();
+  const { quickNav } = await launchWithHome();
 
-  await store.setSlot('home', null);
+  await quickNav.setSlot('home', null);
 
-  expect(store.getState().home).toEqual({
+  expect(quickNav.getState().home).toEqual({
     slot: 'home',
     updatedAt: expect.any(String),
     syncState: 'local',
@@ -21,21 +27,29 @@ it('keeps no coordinates in a cleared slot', async () => {
   });
 });
 
-it.each([
-  ['flat', 61],
-  ['office', 60],
-])('has after a move of pin %s the latitude %d', async (pinId, expectedLat) => {
-  const store = await createStoreWithHome();
+it('follows its pin, and keeps that position when the pin is deleted', async () => {
+  const { pins, services } = await launchWithHome();
 
-  await store.moveSlotsOfPin(pinId, { lat: 61, lon: 25 });
+  await pins.editPin(FLAT.id, buildPointNorth(300));
+  await pins.deletePins([FLAT.id]);
 
-  expect(store.getState().home).toMatchObject({ lat: expectedLat });
+  const { quickNav } = await launchStores(services);
+  expect(quickNav.getState().home).toMatchObject(buildPointNorth(300));
+});
+
+it('does not change when another pin moves', async () => {
+  const { pins, quickNav, services } = await launchWithHome();
+  const expectedRecords = quickNav.getState();
+
+  await pins.editPin(OFFICE.id, buildPointNorth(300));
+
+  expect((await launchStores(services)).quickNav.getState()).toEqual(expectedRecords);
 });
 
 it('stores the default mode in the slots', async () => {
-  const store = await createStoreWithHome();
+  const { quickNav } = await launchWithHome();
 
-  await store.setDefaultMode('transit');
+  await quickNav.setDefaultMode('transit');
 
-  expect(selectDefaultMode(store.getState(), 'walk')).toBe('transit');
+  expect(selectDefaultMode(quickNav.getState(), 'walk')).toBe('transit');
 });

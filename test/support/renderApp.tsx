@@ -59,12 +59,11 @@ export async function renderApp({ pins = [], isOnboarded = true, arrange }: Opti
   const stores = createStores(services);
   await stores.pins.addPins(pins);
   if (isOnboarded) {
-    await stores.profile.update((profile) => ({
-      ...profile,
+    await stores.profile.setFields({
       tutorialSeen: true,
       permissionScreenSeen: true,
       batteryNoticeAck: true,
-    }));
+    });
   }
   await arrange?.(services, stores);
   await launchApp(services);

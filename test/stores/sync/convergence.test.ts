@@ -20,6 +20,7 @@ const action = fc.oneof(
     'deletePin',
     'undoDelete',
     'setSlot',
+    'setSlotToPin',
     'clearSlot',
     'dropMessage',
     'repeatRequest',

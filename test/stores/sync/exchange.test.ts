@@ -10,6 +10,7 @@ import {
   interceptNextResponse,
   launchDevice,
   launchLinkedDevice,
+  syncInOrder,
 } from './launchDevice';
 
 const HOME = { pinId: null, lat: 60.17, lon: 24.94, defaultMode: 'walk' } as const;
@@ -20,10 +21,6 @@ beforeEach(async () => {
   phone = await launchDevice();
   await phone.pins.addPins([pin]);
 });
-
-async function syncInOrder(...devices: Device[]) {
-  for (const device of devices) await device.sync.syncNow();
-}
 
 it('restores the whole pin on both devices after delete, sync and undo', async () => {
   const tablet = await launchLinkedDevice(phone);

@@ -1,12 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
-
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { createFakeSyncService } from '@/dev/fakes/createFakeSyncService';
-import { createEnvironmentStore } from '@/stores/createEnvironmentStore';
-import { createProfileStore } from '@/stores/createProfileStore';
-import { createQuickNavStore } from '@/stores/createQuickNavStore';
-import { createPinStore } from '@/stores/pins/createPinStore';
-import { createSyncStore } from '@/stores/sync/createSyncStore';
+
+import { launchStores } from '../../support/launchStores';
 
 export type Device = Awaited<ReturnType<typeof launchDevice>>;
 
@@ -17,18 +12,10 @@ export function createDeviceServices(server = createFakeSyncService()) {
 
 /** Loads one device's stores without starting automatic sync. Reusing `services` is a restart. */
 export async function launchDevice(services = createDeviceServices(), permissionScreenSeen = true) {
-  const stores = {
-    environment: createEnvironmentStore(services),
-    pins: createPinStore(services.storage),
-    profile: createProfileStore(services.storage, services.device),
-    queryClient: new QueryClient(),
-    quickNav: createQuickNavStore(services.storage),
-  };
-  const sync = createSyncStore({ services, ...stores });
-  stores.environment.startWatching();
-  await sync.load();
-  await stores.profile.update((profile) => ({ ...profile, permissionScreenSeen }));
-  return { ...stores, services, sync };
+  const device = await launchStores(services);
+  device.environment.startWatching();
+  await device.profile.setFields({ permissionScreenSeen });
+  return device;
 }
 
 export async function launchLinkedDevice(device: Device) {
@@ -54,4 +41,8 @@ export function interceptNextResponse({ services }: Device, action: () => Promis
     await action();
     return response;
   });
+}
+
+export async function syncInOrder(...devices: Device[]) {
+  for (const device of devices) await device.sync.syncNow();
 }

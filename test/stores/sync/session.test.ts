@@ -1,3 +1,4 @@
+import { STORAGE_KEYS } from '@/constants/storageKeys';
 import { createFakeStorageService } from '@/dev/fakes/createFakeStorageService';
 import { ApiError } from '@/services/api/ApiError';
 
@@ -142,6 +143,15 @@ describe('deleting the synced data', () => {
 });
 
 describe('at launch', () => {
+  it('keeps sync off when its stored settings are damaged', async () => {
+    await phone.sync.setEnabled(false);
+    phone.services.storage.items.set(STORAGE_KEYS.sync, '{"version');
+
+    const restartedPhone = await launchDevice(phone.services);
+
+    expect(restartedPhone.sync.settings.getState().isEnabled).toBe(false);
+  });
+
   it('turns sync off in a restored backup, which has no token', async () => {
     phone.services.secureStorage.items.clear();
     const restoredPhone = await launchDevice(phone.services);

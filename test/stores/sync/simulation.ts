@@ -1,5 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { range } from 'es-toolkit';
+
 import { createPin } from '@/lib/pins/records';
 import { ApiError } from '@/services/api/ApiError';
 import type { Pin, PinRecord } from '@/types/pin';
@@ -65,6 +67,9 @@ function createActions(device: Device) {
     undoDelete: () => pins.restorePins(deletedPins.splice(-1)),
     setSlot: (value: number) =>
       quickNav.setSlot(selectSlot(value), { pinId: null, lat: value, lon: 0, defaultMode: 'walk' }),
+    setSlotToPin: applyToPin(({ id, lat, lon }, value) =>
+      quickNav.setSlot(selectSlot(value), { pinId: id, lat, lon, defaultMode: 'walk' }),
+    ),
     clearSlot: (value: number) => quickNav.setSlot(selectSlot(value), null),
     advanceSync: () =>
       network.messages.length > 0 ? network.messages.pop()?.deliver() : void sync.syncNow(),
@@ -105,7 +110,7 @@ export async function runHistory({ clockOffsetsMs, steps }: History) {
   }
 
   controllers.forEach(({ network }) => network.stopIntercepting());
-  // The first round pushes, the second pushes what the merge left local, and the third pulls.
-  for (const device of [...devices, ...devices, ...devices]) await device.sync.syncNow();
+  // Two rounds push and merge the pins, a third pushes the slots that followed, and the last pulls.
+  for (const device of range(4).flatMap(() => devices)) await device.sync.syncNow();
   return { devices, versions: [...versions] };
 }
