@@ -49,17 +49,24 @@ export function useCachedRoute(
   const nowMs = useNow(STALENESS_CHECK_INTERVAL_MS);
   const hasFreshFix = useStore(location, ({ fix }) => fix !== null && isFixFresh(fix, nowMs));
 
-  const { data, error, isFetching, refetch } = useQuery({
+  const {
+    data: route = null,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({
     ...routes.buildQueryOptions(query, { followedGeometry }),
     enabled: isActive,
-    refetchInterval: ({ state }) =>
-      isPolling && !isDefinitiveFailure(toRouteFailure(state.error, isOnline)) && refreshIntervalMs,
+    refetchInterval: isPolling && refreshIntervalMs,
     refetchOnReconnect: isPolling && 'always',
     refetchOnWindowFocus: 'always',
   });
 
-  const failure = toRouteFailure(error, isOnline);
-  const isExpired = data !== undefined && isRouteExpired(data, position, nowMs);
+  const latestFailure = toRouteFailure(error, isOnline);
+  // The server's answer that no route exists stays on screen until it gives another.
+  const isLoading = isFetching && !route && !isDefinitiveFailure(latestFailure);
+  const failure = isLoading ? null : latestFailure;
+  const isExpired = route !== null && isRouteExpired(route, position, nowMs);
   const needsRequest = isPolling && (failure === 'no_location' ? hasFreshFix : isExpired);
 
   useEffect(() => {
@@ -67,7 +74,7 @@ export function useCachedRoute(
   }, [needsRequest, refetch]);
 
   return {
-    ...buildRouteResult(data ?? null, failure, position, nowMs),
+    ...buildRouteResult(route, failure, position, nowMs),
     isExpired,
     isFetching,
     refresh: () => void refetch(),

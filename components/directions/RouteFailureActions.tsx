@@ -14,6 +14,7 @@ const TRANSIT_FALLBACK_MODES = ['walk', 'drive'] as const;
 
 type Props = {
   failure: RouteFailure;
+  isRetrying: boolean;
   onRetry: () => void;
   onStart: () => void;
   onModeChange: (mode: TravelMode) => void;
@@ -22,6 +23,7 @@ type Props = {
 
 export function RouteFailureActions({
   failure,
+  isRetrying,
   onRetry,
   onStart,
   onModeChange,
@@ -57,7 +59,7 @@ export function RouteFailureActions({
           variant="secondary"
           style={tw`grow`}
           {...(isCompassPrimary
-            ? { label: 'Try again', onPress: onRetry }
+            ? { label: 'Try again', onPress: onRetry, isBusy: isRetrying }
             : { label: 'Compass', onPress: onOpenCompass })}
         />
         <Button variant="secondary" label="Start in Maps" onPress={onStart} style={tw`grow`} />

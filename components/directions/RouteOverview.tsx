@@ -42,6 +42,7 @@ export function RouteOverview({ directions, onModeChange, onOpenCompass }: Props
         )}
         <RouteFailureActions
           failure={failure}
+          isRetrying={directions.isFetching}
           onRetry={directions.refresh}
           onStart={handleStart}
           onModeChange={onModeChange}

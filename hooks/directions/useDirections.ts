@@ -10,6 +10,7 @@ import { useIsScreenVisible } from '../useEnvironment';
 import { useNow } from '../useNow';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
+import { useDismissedOptions } from './useDismissedOptions';
 import { type FollowedRoute, useFollowedRoute } from './useFollowedRoute';
 
 const CLOCK_INTERVAL_MS = 15 * SECOND_MS;
@@ -41,7 +42,6 @@ export function useDirections(destination: Destination, mode: TravelMode): Direc
   const { haptics } = useServices();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const [chosenMs, setDepartAtMs] = useState<number | null>(null);
-  const [dismissedOptions, setDismissedOptions] = useState<readonly RouteOption[]>([]);
 
   const departAtMs = mode === 'transit' && chosenMs !== null && chosenMs > nowMs ? chosenMs : null;
   const query = useMemo(
@@ -49,12 +49,13 @@ export function useDirections(destination: Destination, mode: TravelMode): Direc
     [departAtMs, destination, mode],
   );
   const { followOption, ...followedRoute } = useFollowedRoute(query);
-  const { selection, isStale, refresh } = followedRoute;
+  const { selection, isStale, refresh, trip } = followedRoute;
+  const [dismissedOptions, dismissOptions] = useDismissedOptions(trip);
   useRefreshOnArrival(refresh);
 
   function dismissOptionsFasterThan(option: RouteOption): void {
     if (mode !== 'drive' || !selection) return;
-    setDismissedOptions([...dismissedOptions, ...selectFasterOptions(selection.options, option)]);
+    dismissOptions(selectFasterOptions(selection.options, option));
   }
 
   return {

@@ -27,7 +27,10 @@ type RequestContext = {
 
 export type RouteCache = {
   load(): Promise<void>;
-  buildQueryOptions(query: RouteQuery, context?: RequestContext): UseQueryOptions<CachedRoute>;
+  buildQueryOptions(
+    query: RouteQuery,
+    context?: RequestContext,
+  ): UseQueryOptions<CachedRoute | null>;
   /** Makes no request. */
   readRoute(query: RouteQuery, origin?: Point): RouteResult;
   /** Never rejects: a failure is part of the result. */
@@ -77,7 +80,7 @@ export function createRouteCache(
   function buildQueryOptions(
     query: RouteQuery,
     context: RequestContext = {},
-  ): UseQueryOptions<CachedRoute> {
+  ): UseQueryOptions<CachedRoute | null> {
     const key = buildRouteKey(query);
     return {
       queryKey: ['route', key],
@@ -86,8 +89,9 @@ export function createRouteCache(
         void routeStorage.saveRoute(key, route);
         return route;
       },
-      initialData: () => routeStorage.getRoute(key),
-      initialDataUpdatedAt: () => routeStorage.getRoute(key)?.fetchedAtMs,
+      // A query whose data is undefined loses its error, such as "no route", during each refresh.
+      initialData: () => routeStorage.getRoute(key) ?? null,
+      initialDataUpdatedAt: () => routeStorage.getRoute(key)?.fetchedAtMs ?? 0,
       staleTime: REUSE_AGE_MS,
       // The default mode pauses a request while offline, and a caller would wait without an answer.
       networkMode: 'always',
@@ -95,7 +99,7 @@ export function createRouteCache(
   }
 
   function readRoute(query: RouteQuery, origin?: Point): RouteResult {
-    const state = queryClient.getQueryState<CachedRoute>(buildQueryOptions(query).queryKey);
+    const state = queryClient.getQueryState<CachedRoute | null>(buildQueryOptions(query).queryKey);
     const route = state?.data ?? routeStorage.getRoute(buildRouteKey(query)) ?? null;
     const failure = toRouteFailure(state?.error ?? null, environment.getState().isOnline);
     return buildRouteResult(route, failure, origin ?? location.getState().fix, Date.now());

@@ -25,7 +25,9 @@ export type TripStore = ReadableStore<TripState> & {
   /** Replaces any active trip. */
   startTrip(plan: TripPlan, usesBackgroundLocation: boolean): Promise<void>;
   stopTrip(): Promise<void>;
+  /** The first route of a trip that started without one also sets its timeout. */
   setOption(option: RouteOption): void;
+  setDismissedOptions(dismissedOptions: readonly RouteOption[]): void;
   /** Ends the trip when it has timed out or one of `fixes` is an arrival. */
   checkTrip(fixes: readonly PositionFix[]): Promise<void>;
   dismissArrival(): void;
@@ -60,6 +62,10 @@ export function createTripStore({
   function saveState(state: TripState): Promise<void> {
     store.setState(state);
     return persistedStore.update(() => state).catch(noop);
+  }
+
+  function saveTrip(trip: Trip): Promise<void> {
+    return saveState({ trip, arrival: null });
   }
 
   // A failed start leaves the foreground fixes. A failed stop is repeated by the next fix.
@@ -105,14 +111,21 @@ export function createTripStore({
     async startTrip(plan, usesBackgroundLocation) {
       const startedAtMs = Date.now();
       const expiresAtMs = startedAtMs + getTripTimeoutMs(plan.option);
-      await saveState({ trip: { ...plan, startedAtMs, expiresAtMs }, arrival: null });
+      await saveTrip({ ...plan, startedAtMs, expiresAtMs, dismissedOptions: [] });
       await setBackgroundUpdates(usesBackgroundLocation);
     },
 
     setOption(option) {
       const { trip } = store.getState();
-      if (trip && trip.option !== option)
-        void saveState({ trip: { ...trip, option }, arrival: null });
+      if (!trip || trip.option === option) return;
+      const expiresAtMs = trip.option ? trip.expiresAtMs : Date.now() + getTripTimeoutMs(option);
+      void saveTrip({ ...trip, option, expiresAtMs });
+    },
+    setDismissedOptions(dismissedOptions) {
+      const { trip } = store.getState();
+      if (trip && trip.dismissedOptions !== dismissedOptions) {
+        void saveTrip({ ...trip, dismissedOptions });
+      }
     },
   };
 }

@@ -16,7 +16,12 @@ const targetSchema = z.object({
 
 export const tripStateSchema = z.object({
   trip: targetSchema
-    .extend({ option: zRouteOption.nullable(), startedAtMs: z.number(), expiresAtMs: z.number() })
+    .extend({
+      option: zRouteOption.nullable(),
+      startedAtMs: z.number(),
+      expiresAtMs: z.number(),
+      dismissedOptions: z.array(zRouteOption).default([]),
+    })
     .nullable(),
   arrival: targetSchema.extend({ arrivedAtMs: z.number() }).nullable(),
 });

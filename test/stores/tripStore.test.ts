@@ -64,6 +64,16 @@ it('starts a trip when background location is refused', async () => {
   expect(store.getState().trip?.mode).toBe('walk');
 });
 
+it('outlasts a long route that loads after Start', async () => {
+  await store.startTrip({ ...PLAN, option: null }, true);
+  store.setOption(buildOption({ etaSeconds: 5 * 3600 }));
+  jest.setSystemTime(NOW_MS + 5 * HOUR_MS);
+
+  await services.backgroundLocation.emitFix(buildPointNorth(100));
+
+  expect(isTracking()).toBe(true);
+});
+
 it('stops when storage is full', async () => {
   services.storage.setFailure('write');
 

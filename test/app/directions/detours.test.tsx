@@ -73,6 +73,17 @@ it('offers a dismissed detour again only for a closure', async () => {
   expect(screen.getByLabelText('No travel time')).toBeVisible();
 });
 
+it('keeps a detour dismissed when Directions is reopened during the trip', async () => {
+  await renderRefreshedDrive(CONGESTED_RESPONSE);
+  await pressControl('Dismiss detour');
+  await pressControl('Start');
+
+  await pressControl('Back');
+  await pressControl('Go');
+
+  expect(screen.queryByText('Take detour')).toBeNull();
+});
+
 it('keeps a slower alternative chosen on the map, without a detour banner', async () => {
   await renderDirections('Drive');
   const { lines, onLinePress } = getMapProps();

@@ -28,6 +28,31 @@ it('offers the compass and the hand-off outside coverage', async () => {
   expect(linking.state.getState().openedUrls).toHaveLength(1);
 });
 
+describe('2 minutes after the server found no drive route', () => {
+  async function startSlowRefresh() {
+    const error = new ApiError('http', 404, 'no_route');
+    const { routing } = await renderDirections('Drive', ({ routing }) =>
+      routing.setMode('failure', { error }),
+    );
+    routing.setMode('delay', { delayMs: 3 * SECOND_MS });
+    await advanceTime(2 * MINUTE_MS + SECOND_MS);
+  }
+
+  it('keeps that answer on screen during the next request', async () => {
+    await startSlowRefresh();
+
+    expect(screen.getByText('No route found')).toBeVisible();
+  });
+
+  it('shows a route that has opened', async () => {
+    await startSlowRefresh();
+
+    await advanceTime(3 * SECOND_MS);
+
+    expect(screen.getByLabelText('18 minutes')).toBeVisible();
+  });
+});
+
 it('loads the route on Try again after a refusal', async () => {
   const { routing } = await renderDirections('Walk', ({ routing }) => routing.setMode('failure'));
   routing.setMode('fixed');

@@ -10,7 +10,7 @@ import { advanceTime, performAction, pressControl, restartApp } from '../../supp
 
 function renderFirstTrip() {
   return renderDirections('Walk', (_services, { profile }) =>
-    profile.update((state) => ({ ...state, batteryNoticeAck: false })),
+    profile.setFields({ batteryNoticeAck: false }),
   );
 }
 
