@@ -15,6 +15,11 @@ export function sanitizeText(text: string): string {
   return text.replace(/[\u0000-\u0008\u000B\u000C\u000E-\u001F\uD800-\uDFFF]/gu, '').trim();
 }
 
+/** The length that limits apply to: code points after trimming. */
+export function getTextLength(text: string): number {
+  return countCodePoints(sanitizeText(text));
+}
+
 export function formatInteger(value: number): string {
   return value.toLocaleString('en-US');
 }

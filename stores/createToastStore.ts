@@ -27,6 +27,13 @@ export type ToastStore = ReadableStore<{ toasts: readonly Toast[] }> & {
   dismissToast(toastId: number): void;
 };
 
+/** Evicts the oldest toast, preferring one without actions. */
+function evictToastIfFull(toasts: Toast[]): Toast[] {
+  if (toasts.length < MAX_TOAST_COUNT) return toasts;
+  const evictedToast = toasts.find(({ actions }) => !actions) ?? toasts[0];
+  return toasts.filter((toast) => toast !== evictedToast);
+}
+
 export function createToastStore(): ToastStore {
   const store = createStore<{ toasts: readonly Toast[] }>(() => ({ toasts: [] }));
   let nextId = 1;
@@ -36,7 +43,7 @@ export function createToastStore(): ToastStore {
     const otherToasts = store
       .getState()
       .toasts.filter(({ message, actions }) => actions || message !== content.message);
-    store.setState({ toasts: [...otherToasts, toast].slice(-MAX_TOAST_COUNT) });
+    store.setState({ toasts: [...evictToastIfFull(otherToasts), toast] });
   }
 
   return {

@@ -48,6 +48,7 @@ export function PinDetailScreen({ navigation, route }: ScreenProps<'PinDetail'>)
     if (!isConfirmed) return;
     setDeletedPin(pin);
     if (await deletePin(pin)) navigation.goBack();
+    else setDeletedPin(null);
   };
 
   return (

@@ -7,7 +7,13 @@ import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { isSamePoint, toPoint } from '@/lib/geo';
 import { describeWriteError } from '@/lib/pins/errors';
-import { buildPinEdit, diffPinEdits, isPinFormValid, type PinFormValues } from '@/lib/pins/form';
+import {
+  buildPinEdit,
+  diffPinEdits,
+  isPinFormValid,
+  type PinFormValues,
+  updateDefaultName,
+} from '@/lib/pins/form';
 import { buildDefaultName } from '@/lib/pins/records';
 import type { Pin } from '@/types/pin';
 
@@ -26,25 +32,26 @@ type Props = {
 
 export function PinEditor({ pin, onClose }: Props): ReactElement {
   const { haptics, MapView } = useServices();
-  const { addresses, pins, quickNav } = useStores();
-  const [values, setValues] = useState<PinFormValues>(pin);
+  const { addresses, pins } = useStores();
+  const [input, setInput] = useState<Partial<PinFormValues>>({});
   const [point, setPoint] = useState(toPoint(pin));
   const lookup = useAddress(point);
   const addressResult =
     isSamePoint(point, pin) && pin.address
       ? { ...lookup, address: pin.address, isLoading: false }
       : lookup;
+  const name = updateDefaultName(pin, input.type ?? pin.type, point, lookup.street);
+  const values = { type: pin.type, name, note: pin.note, ...input };
   const changes = diffPinEdits(pin, buildPinEdit(values, point, lookup.street));
   const hasChanges = Object.keys(changes).length > 0;
 
   const { mutate, isPending, isSuccess, error } = useMutation({
     async mutationFn() {
       if (!hasChanges) return;
+      // If another device has deleted the pin, this later edit wins.
+      await pins.restorePins([pin]);
       await pins.editPin(pin.id, changes);
-      if (!isSamePoint(point, pin)) {
-        void addresses.fillPinAddress({ ...pin, ...point });
-        await quickNav.moveSlotsOfPin(pin.id, point);
-      }
+      if (!isSamePoint(point, pin)) void addresses.fillPinAddress({ ...pin, ...point });
       haptics.playHaptic('success');
     },
   });
@@ -78,7 +85,7 @@ export function PinEditor({ pin, onClose }: Props): ReactElement {
       <PinForm
         values={values}
         defaultName={buildDefaultName(values.type, point, lookup.street)}
-        onChange={(nextValues) => setValues({ ...values, ...nextValues })}
+        onChange={(nextInput) => setInput({ ...input, ...nextInput })}
       />
     </ScrollScreen>
   );

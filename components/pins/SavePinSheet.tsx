@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { useAddress } from '@/hooks/pins/useAddresses';
 import { useDraftFix } from '@/hooks/pins/useDraftFix';
+import { useDraftForm } from '@/hooks/pins/useDraftForm';
 import { useSavePin } from '@/hooks/pins/useSavePin';
-import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useStores } from '@/hooks/useStores';
 import { describeWriteError } from '@/lib/pins/errors';
-import { buildPinEdit, isPinFormValid, type PinFormValues } from '@/lib/pins/form';
+import { buildPinEdit, isPinFormValid } from '@/lib/pins/form';
 import { buildDefaultName } from '@/lib/pins/records';
 import type { Point } from '@/types/geo';
 import type { MapMarker } from '@/types/map';
@@ -30,18 +30,16 @@ type Props = {
 };
 
 export function SavePinSheet({
-  draft,
+  draft: requestedDraft,
   onMarkerChange,
   onHeightChange,
   onSaved,
   onClose,
 }: Props): ReactElement {
   const { toasts } = useStores();
-  const confirmDiscard = useConfirmDiscard();
   const savePin = useSavePin();
-  const [changes, setChanges] = useState<Partial<PinFormValues>>({});
-  const values = { type: draft.type ?? 'other', name: draft.name ?? '', note: '', ...changes };
-  const hasTypedText = Boolean(changes.name || changes.note);
+  const { pinId, draft, values, hasTypedText, changeValues, requestDiscard } =
+    useDraftForm(requestedDraft);
 
   const draftFix = useDraftFix();
   const locatedFix = !draft.point && draftFix.status === 'located' ? draftFix : null;
@@ -50,8 +48,8 @@ export function SavePinSheet({
   const { address, street } = addressResult;
 
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (savedPoint: Point) => savePin(buildPinEdit(values, savedPoint, street), address),
-    onSuccess: onSaved,
+    mutationFn: (savedPoint: Point) =>
+      savePin(buildPinEdit(values, savedPoint, street), address, pinId),
   });
 
   useEffect(() => {
@@ -61,7 +59,7 @@ export function SavePinSheet({
   }, [onMarkerChange, point, values.type]);
 
   async function requestClose(): Promise<boolean> {
-    const canClose = !hasTypedText || (await confirmDiscard());
+    const canClose = await requestDiscard();
     if (canClose) onClose();
     return canClose;
   }
@@ -86,7 +84,7 @@ export function SavePinSheet({
             label="Save"
             isBusy={isPending}
             isDisabled={!point || !isPinFormValid(values)}
-            onPress={() => point && mutate(point)}
+            onPress={() => point && mutate(point, { onSuccess: onSaved })}
           />
         </>
       }
@@ -102,12 +100,11 @@ export function SavePinSheet({
         <MissingFixNotice draftFix={draftFix} onPickOnMap={pickOnMap} />
       )}
       <PinForm
-        // A link can replace the draft while the sheet is open. Typed text is kept.
-        key={draft.name}
+        key={pinId}
         isInSheet
         values={values}
         defaultName={point ? buildDefaultName(values.type, point, street) : ''}
-        onChange={(nextChanges) => setChanges((current) => ({ ...current, ...nextChanges }))}
+        onChange={changeValues}
       />
     </Sheet>
   );

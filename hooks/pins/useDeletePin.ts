@@ -13,6 +13,8 @@ export function useDeletePin(): (pin: Pin) => Promise<boolean> {
     async (pin) => {
       try {
         const deletedPins = await pins.deletePins([pin.id]);
+        // A repeated gesture, or a sync, has already deleted the pin.
+        if (deletedPins.length === 0) return true;
         const undoDelete = (): void => {
           pins.restorePins(deletedPins).catch(toasts.showWriteError);
         };

@@ -4,12 +4,14 @@ import type { Pin, PinEdit } from '@/types/pin';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 
+type SavePin = (edit: PinEdit, address: string | null, pinId?: string) => Promise<Pin>;
+
 /** The function resolves after the write, and never waits for the address lookup. */
-export function useSavePin(): (edit: PinEdit, address: string | null) => Promise<Pin> {
+export function useSavePin(): SavePin {
   const { device, haptics } = useServices();
   const { addresses, pins, toasts } = useStores();
-  return async (edit, address) => {
-    const pin = createPin(device.createUuid(), edit, address, Date.now());
+  return async (edit, address, pinId = device.createUuid()) => {
+    const pin = createPin(pinId, edit, address, Date.now());
     await pins.addPins([pin]);
     haptics.playHaptic('success');
     addresses.completeNewPin(pin).catch(toasts.showWriteError);

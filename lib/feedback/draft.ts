@@ -8,7 +8,7 @@ import {
 } from '@/constants/feedback';
 import type { FeedbackDraft, PickedImage } from '@/types/feedback';
 
-import { countCodePoints, formatCount, sanitizeText } from '../text';
+import { formatCount, getTextLength, sanitizeText } from '../text';
 
 export const EMPTY_DRAFT: FeedbackDraft = {
   category: 'feature',
@@ -23,7 +23,7 @@ export type DraftErrors = { text: string | null; replyTo: string | null };
 const replyToSchema = z.email().or(z.literal(''));
 
 function validateText(text: string): string | null {
-  const length = countCodePoints(sanitizeText(text));
+  const length = getTextLength(text);
   if (length < MIN_FEEDBACK_LENGTH) return `Write at least ${MIN_FEEDBACK_LENGTH} characters.`;
   if (length <= MAX_FEEDBACK_LENGTH) return null;
   return `Write at most ${formatCount(MAX_FEEDBACK_LENGTH, 'character')}.`;

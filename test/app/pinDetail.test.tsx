@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPin, buildPointNorth } from '../support/builders';
+import { createTombstone } from '@/lib/pins/records';
+import { toWirePin } from '@/lib/sync/wireRecords';
+
+import { buildPin, buildPointNorth, NOW_MS } from '../support/builders';
 import { enterText, performAction, pressControl, readPins, renderApp } from '../support/renderApp';
 import { getMapProps } from '../support/TestMapView';
 
-async function openPinAction(label: string) {
-  const services = await renderApp({ pins: [buildPin()] });
-  await pressControl('Marker: Harbour Inn');
+async function openPinAction(label: string, pin = buildPin()) {
+  const services = await renderApp({ pins: [pin] });
+  await pressControl(`Marker: ${pin.name}`);
   await pressControl(label);
   return services;
 }
@@ -30,6 +33,29 @@ describe('Edit', () => {
     expect(await readPins(services)).toMatchObject([
       { ...buildPointNorth(200), address: 'Fabianinkatu 27, Helsinki' },
     ]);
+  });
+
+  it('updates a default name with the type', async () => {
+    await openPinAction('Edit', buildPin({ type: 'other', name: 'Other – Kaivokatu' }));
+
+    await pressControl('Car', 'radio');
+    await pressControl('Save');
+
+    expect(screen.getByRole('heading', { name: 'Car – Kaivokatu' })).toBeVisible();
+  });
+
+  it('saves the input of a pin that another device deleted meanwhile', async () => {
+    const pin = buildPin();
+    const services = await openPinAction('Edit', pin);
+    const [token] = services.sync.sockets.keys();
+    const pins = [toWirePin(createTombstone(pin, NOW_MS))];
+    await enterText('Note', 'Room 412');
+    await performAction(() => services.sync.syncRecords(token, { pins }));
+    await performAction(() => services.sync.sockets.get(token).onNotice());
+
+    await pressControl('Save');
+
+    expect(await readPins(services)).toMatchObject([{ id: pin.id, note: 'Room 412' }]);
   });
 
   it('keeps the input when leaving is cancelled', async () => {

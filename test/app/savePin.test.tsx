@@ -1,4 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { START_POINT } from '@/dev/fakes/createFakeLocationService';
+import { VIEW_PINS_ACTION_ID } from '@/lib/quickActions';
 
 import { buildFix, buildPointNorth, NOW_MS } from '../support/builders';
 import {
@@ -145,12 +148,58 @@ it('explains a name that is too long', async () => {
   expect(screen.getByText('Remove 2 characters.')).toBeVisible();
 });
 
-it('asks before it discards typed text', async () => {
-  await renderApp();
+it('saves one pin when Save is pressed twice before the next render', async () => {
+  const services = await renderApp();
   await pressControl('Pin here');
-  await enterText('Note', 'Level 3');
+  const saveButton = screen.getByRole('button', { name: 'Save' });
 
-  await pressControl('Close');
+  await act(async () => {
+    await fireEvent.press(saveButton);
+    await fireEvent.press(saveButton);
+  });
+  await advanceTime();
 
-  expect(screen.getByText('Discard your changes?')).toBeVisible();
+  expect(await readPins(services)).toHaveLength(1);
+});
+
+describe('with a typed note', () => {
+  async function typeNote() {
+    const services = await renderApp();
+    await pressControl('Pin here');
+    await enterText('Note', 'Level 3');
+    return services;
+  }
+
+  it('asks before it closes', async () => {
+    await typeNote();
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+
+  it.each([
+    ['Keep editing', { ...START_POINT, note: 'Level 3' }],
+    ['Discard', { lat: 48.1, lon: 11.5, note: '' }],
+  ])(
+    'asks before a link replaces the form, and after "%s" saves %j',
+    async (answer, expectedPin) => {
+      const services = await typeNote();
+
+      await performAction(() => services.linking.receiveUrl('geo:48.1,11.5'));
+      await pressControl(answer);
+      await pressControl('Save');
+
+      expect(await readPins(services)).toMatchObject([expectedPin]);
+    },
+  );
+
+  it('keeps the form while a quick action shows the list', async () => {
+    const services = await typeNote();
+
+    await performAction(() => services.quickActions.invokeAction(VIEW_PINS_ACTION_ID));
+    await pressControl('Map', 'tab');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Level 3');
+  });
 });

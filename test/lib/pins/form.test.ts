@@ -1,4 +1,4 @@
-import { buildPinEdit, diffPinEdits, isPinFormValid } from '@/lib/pins/form';
+import { buildPinEdit, diffPinEdits, isPinFormValid, updateDefaultName } from '@/lib/pins/form';
 
 import { buildPin } from '../../support/builders';
 
@@ -26,4 +26,23 @@ it('reports only the changed fields of an edit', () => {
   const pin = buildPin();
 
   expect(diffPinEdits(pin, { ...pin, note: 'Room 412' })).toEqual({ note: 'Room 412' });
+});
+
+describe('updateDefaultName', () => {
+  it.each([
+    ['Hotel – Kaivokatu', 'Car – Kaivokatu'],
+    ['Hotel – 60.16680, 24.94030', 'Car – 60.16680, 24.94030'],
+    ['Hotel – for the wedding', 'Hotel – for the wedding'],
+    ['Kaivokatu', 'Kaivokatu'],
+  ])('turns %j into %j for a new type', (name, expected) => {
+    const pin = buildPin({ name });
+
+    expect(updateDefaultName(pin, 'car', pin, null)).toBe(expected);
+  });
+
+  it('names the street of a new position', () => {
+    const pin = buildPin({ name: 'Hotel – Kaivokatu' });
+
+    expect(updateDefaultName(pin, 'hotel', POINT, 'Bulevardi')).toBe('Hotel – Bulevardi');
+  });
 });
