@@ -12,7 +12,8 @@ import uvicorn
 
 from dev.app import create_dev_app
 from dev.database import prepare_database
-from dev.mail_sink import LOOPBACK_HOST, run_mail_sink
+from dev.mail_sink import run_mail_sink
+from dev.network import LOOPBACK_HOST
 from dev.processes import run_pinward
 from pinward.command_errors import report_command_errors
 from pinward.health.service import probe_redis

@@ -1,6 +1,5 @@
 """A loopback SMTP server that keeps the mail it receives in memory."""
 
-import socket
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
@@ -11,7 +10,7 @@ from typing import Any
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
-LOOPBACK_HOST = "127.0.0.1"
+from dev.network import LOOPBACK_HOST, find_free_port
 
 
 @dataclass
@@ -24,11 +23,6 @@ class MailSink:
         content = envelope.original_content or b""
         self.messages.append(message_from_bytes(content, policy=policy.default))
         return "250 OK"
-
-
-def find_free_port() -> int:
-    with socket.create_server((LOOPBACK_HOST, 0)) as server:
-        return int(server.getsockname()[1])
 
 
 @contextmanager

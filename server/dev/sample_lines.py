@@ -53,6 +53,7 @@ class SampleLine(NamedTuple):
 
 TRAM, SUBWAY, TRAIN, BUS, FERRY = range(5)
 
+# The formatter would put each point on a line of its own.
 # fmt: off
 LINES = [
     SampleLine("3", TRAM, "00804F", 4, [

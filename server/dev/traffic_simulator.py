@@ -6,22 +6,21 @@ The worker polls them like any operator's feeds, so the readers, the matcher and
 import time
 from bisect import bisect_left, bisect_right
 from datetime import datetime, timedelta
-from itertools import accumulate, pairwise, starmap
 from typing import Any, Literal
 
+import numpy as np
 from celery import Celery
 from fastapi import APIRouter
 
 from pinward.errors import ApiError
 from pinward.feeds.endpoint import parse_endpoint
-from pinward.geometry import LatLon, compute_distance_meters
+from pinward.geometry import LatLon, measure_distances, measure_path
 from pinward.resources import Resources
 from pinward.schemas import ApiModel
 from pinward.traffic.current_route import decode_current_route
 from pinward.traffic.records import MAX_SPEED_KPH
 from pinward.traffic.sources import GeoJsonFormat, TrafficSource, WzdxFormat, open_source_store
 from pinward.traffic.status import load_status
-from pinward.traffic.tracing import measure_line_meters
 from pinward.worker import create_celery_app
 
 type FeedName = Literal["simulated-speeds", "simulated-closures"]
@@ -118,7 +117,7 @@ def _build_congestion(route: list[LatLon], now: datetime) -> list[GeoJson]:
     """Return a queue in the middle of `route`, and free flow before and after it."""
     start_index, end_index = _find_index_range(route, CONGESTED_RANGE)
     middle = route[start_index : end_index + 1]
-    queue_kph = measure_line_meters(middle) / CONGESTED_TRAVEL_SECONDS * 3.6
+    queue_kph = measure_path(middle) / CONGESTED_TRAVEL_SECONDS * 3.6
     speeds = [
         (route[: start_index + 1], MAX_SPEED_KPH),
         (middle, min(queue_kph, MAX_CONGESTED_SPEED_KPH)),
@@ -128,6 +127,7 @@ def _build_congestion(route: list[LatLon], now: datetime) -> list[GeoJson]:
 
 
 def _find_index_range(line: list[LatLon], fractions: tuple[float, float]) -> tuple[int, int]:
-    distances = list(accumulate(starmap(compute_distance_meters, pairwise(line)), initial=0.0))
+    points = np.array(line)
+    distances = [0, *measure_distances(points[:-1], points[1:]).cumsum()]
     start_meters, end_meters = (fraction * distances[-1] for fraction in fractions)
     return bisect_right(distances, start_meters) - 1, bisect_left(distances, end_meters)

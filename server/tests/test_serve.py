@@ -5,7 +5,7 @@ import shutil
 import httpx
 import pytest
 
-from dev.mail_sink import find_free_port
+from dev.network import find_free_port
 from dev.processes import run_pinward, wait_until_healthy
 from pinward.settings import Settings
 from tests.conftest import REDIS_URL

@@ -9,7 +9,6 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from pinward.errors import DataImportError
-from pinward.feeds.errors import FeedError
 from pinward.settings import ENVIRONMENT_PREFIX, Settings
 
 
@@ -17,7 +16,7 @@ from pinward.settings import ENVIRONMENT_PREFIX, Settings
 def report_command_errors() -> Iterator[None]:
     try:
         yield
-    except (DataImportError, FeedError, OSError) as error:
+    except (DataImportError, OSError) as error:
         sys.exit(f"Error: {error}")
     except OperationalError as error:
         sys.exit(f"Error: PostgreSQL at DATABASE_URL failed: {str(error.orig).splitlines()[0]}")

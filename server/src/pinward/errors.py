@@ -2,6 +2,8 @@
 
 from typing import Any, Literal
 
+from pydantic import ValidationError
+
 from pinward.schemas import ApiModel
 
 type ErrorCode = Literal[
@@ -73,3 +75,8 @@ def describe_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
         status: {"model": ErrorResponse, "description": ", ".join(status_codes)}
         for status, status_codes in codes_by_status.items()
     }
+
+
+def describe_validation_error(error: ValidationError) -> str:
+    """Return 'field: cause' for each failure, without the input values."""
+    return "; ".join(f"{detail['loc'][0]}: {detail['msg']}" for detail in error.errors())

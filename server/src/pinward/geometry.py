@@ -3,9 +3,14 @@
 import math
 from collections.abc import Sequence
 
+import numpy as np
 import polyline
+from numpy.typing import NDArray
+from valhalla.midgard import utils as midgard
 
 type LatLon = tuple[float, float]
+type Points = NDArray[np.float64]
+"""Positions with [lat, lon] on the last axis."""
 
 EARTH_RADIUS_METERS = 6_371_009
 METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
@@ -23,11 +28,36 @@ def compute_distance_meters(start: LatLon, end: LatLon) -> float:
     return 2 * EARTH_RADIUS_METERS * math.asin(math.sqrt(min(haversine, 1)))
 
 
+def measure_distances(first: Points, second: Points) -> NDArray[np.float64]:
+    """Return the meters between broadcast pairs, in a plane that is accurate at city scale."""
+    north = second[..., 0] - first[..., 0]
+    east = (second[..., 1] - first[..., 1]) * np.cos(np.radians(first[..., 0]))
+    distances: NDArray[np.float64] = np.sqrt(north**2 + east**2) * METERS_PER_DEGREE
+    return distances
+
+
+def measure_path(path: Points | Sequence[LatLon]) -> float:
+    """Return the length of `path` in meters."""
+    points = np.asarray(path)
+    return float(measure_distances(points[:-1], points[1:]).sum())
+
+
+def project_onto_segments(points: Points, path: Points) -> Points:
+    """Return each segment's nearest position to each point, indexed [point, segment]."""
+    weights = np.array([1, np.cos(np.radians(points[0, 0])) ** 2])
+    starts, directions = path[:-1], np.diff(path, axis=0)
+    squared_lengths = np.maximum(directions**2 @ weights, 1e-18)
+    fractions = ((points[:, np.newaxis] - starts) * directions) @ weights / squared_lengths
+    projections: Points = starts + fractions.clip(0, 1)[..., np.newaxis] * directions
+    return projections
+
+
 def encode_polyline(points: Sequence[LatLon]) -> str:
     encoded: str = polyline.encode(list(points), POLYLINE_PRECISION)
     return encoded
 
 
 def decode_polyline(encoded: str) -> list[LatLon]:
-    points: list[LatLon] = polyline.decode(encoded, POLYLINE_PRECISION)
+    """Raise RuntimeError if `encoded` is malformed, and TypeError if it has a lone surrogate."""
+    points: list[LatLon] = midgard.decode_polyline(encoded, POLYLINE_PRECISION, order="latlng")
     return points

@@ -1,6 +1,7 @@
 import pytest
 
-from dev.mail_sink import find_free_port, run_mail_sink
+from dev.mail_sink import run_mail_sink
+from dev.network import find_free_port
 from pinward.feedback.outbox import mail_due_messages
 
 

@@ -3,8 +3,8 @@ import tarfile
 from valhalla.baldr import GraphId
 from valhalla.baldr.utils import GraphUtils
 
+from pinward.geometry import measure_path
 from pinward.regions.valhalla_config import TILE_ARCHIVE_NAME, write_valhalla_config
-from pinward.traffic.tracing import measure_line_meters
 
 
 def test_no_shortcut_edge_spans_several_blocks(town, tmp_path):
@@ -14,7 +14,7 @@ def test_no_shortcut_edge_spans_several_blocks(town, tmp_path):
         tile_ids = [GraphId.from_tile_path(name) for name in archive.getnames() if "/" in name]
 
     lengths = [
-        measure_line_meters([(lat, lon) for lon, lat in graph.get_edge_shape(tile_id + index)])
+        measure_path([(lat, lon) for lon, lat in graph.get_edge_shape(tile_id + index)])
         for tile_id in tile_ids
         for index in range(graph.get_graph_tile_header(tile_id).directededgecount)
     ]

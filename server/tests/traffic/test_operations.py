@@ -2,7 +2,7 @@ import pytest
 from typer.testing import CliRunner
 
 from pinward.cli import app
-from pinward.traffic.locking import lock_directory
+from pinward.files import lock_directory
 from pinward.traffic.sources import open_source_store
 from pinward.traffic.status import load_status
 from pinward.traffic.tasks import refresh_traffic

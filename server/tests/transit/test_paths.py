@@ -1,6 +1,6 @@
 import numpy as np
 
-from pinward.transit.geometry import measure_path
+from pinward.geometry import measure_path
 from pinward.transit.importer.paths import fit_shape
 from tests.town import make_point
 

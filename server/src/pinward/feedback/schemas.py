@@ -4,9 +4,9 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from email_validator import validate_email
-from pydantic import AfterValidator, EmailStr, Field, StringConstraints
+from pydantic import AfterValidator, EmailStr, Field
 
-from pinward.schemas import TEXT_PATTERN, ApiModel
+from pinward.schemas import ApiModel, TrimmedText
 
 type FeedbackCategory = Literal["feature", "support", "bug"]
 
@@ -21,7 +21,6 @@ def convert_to_header_address(address: str) -> str:
 
 
 ReplyAddress = Annotated[EmailStr, AfterValidator(convert_to_header_address)]
-TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=TEXT_PATTERN)]
 Identifier = Annotated[str, Field(pattern=r"^[ -~]{1,80}$")]
 
 

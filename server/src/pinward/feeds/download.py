@@ -14,9 +14,9 @@ from pathlib import Path
 
 import httpx
 
-from pinward.feeds.atomic_write import write_file_atomically
 from pinward.feeds.endpoint import FeedEndpoint
 from pinward.feeds.errors import FeedError
+from pinward.files import write_file_atomically
 
 DEFAULT_MAX_BYTES = 64 * 1024 * 1024
 DEFAULT_TIMEOUT_SECONDS = 20.0

@@ -5,7 +5,8 @@ from collections.abc import Iterable
 
 from pydantic import BaseModel, ConfigDict, Field, HttpUrl, ValidationError
 
-from pinward.feeds.errors import FeedError, describe_validation_error
+from pinward.errors import describe_validation_error
+from pinward.feeds.errors import FeedError
 
 HEADER_PATTERN = re.compile(r" *([\w!#$%&'*+.^`|~-]+) *: *([!-~][ -~]*?) *", re.ASCII)
 

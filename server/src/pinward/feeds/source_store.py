@@ -7,8 +7,8 @@ from pathlib import Path
 
 from pydantic import BaseModel
 
-from pinward.feeds.atomic_write import write_file_atomically
 from pinward.feeds.errors import FeedError
+from pinward.files import write_file_atomically
 from pinward.regions.region import Region
 
 FORMAT_VERSION = 1

@@ -6,8 +6,7 @@ An unkeyed hash of an IPv4 address can be reversed by hashing all 2**32 addresse
 import secrets
 from pathlib import Path
 
-from pinward.feeds.atomic_write import write_file_atomically
-from pinward.traffic.locking import lock_directory
+from pinward.files import lock_directory, write_file_atomically
 
 SECRET_FILE_NAME = "rate-limit.secret"
 SECRET_BYTES = 32

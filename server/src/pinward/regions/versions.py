@@ -4,7 +4,6 @@ A version's files and address rows are complete before the `current` link points
 rename switches both, and a killed import leaves only an unreferenced version behind.
 """
 
-import fcntl
 import os
 import re
 import shutil
@@ -14,6 +13,7 @@ from pathlib import Path
 from uuid import uuid4
 
 from pinward.errors import DataImportError
+from pinward.files import lock_directory
 from pinward.geocoding.importer import delete_addresses
 from pinward.regions.registry import CURRENT_LINK_NAME
 from pinward.resources import Resources
@@ -60,16 +60,13 @@ def delete_region(resources: Resources, name: str) -> None:
 
 @contextmanager
 def _lock_region(region_directory: Path) -> Iterator[None]:
-    """Hold an exclusive lock that the kernel releases if the process is killed."""
-    region_directory.mkdir(parents=True, exist_ok=True)
-    with (region_directory / "import.lock").open("w") as lock_file:
-        try:
-            fcntl.flock(lock_file, fcntl.LOCK_EX | fcntl.LOCK_NB)
-        except BlockingIOError as error:
-            raise DataImportError(
-                f"Another process is importing region {region_directory.name!r}"
-            ) from error
-        yield
+    try:
+        with lock_directory(region_directory, is_blocking=False):
+            yield
+    except BlockingIOError as error:
+        raise DataImportError(
+            f"Another process is importing region {region_directory.name!r}"
+        ) from error
 
 
 def _activate_version(version_directory: Path) -> None:

@@ -6,7 +6,7 @@ from typing import Annotated, Literal
 from pydantic import AfterValidator, AwareDatetime, Field, PlainSerializer, StringConstraints
 
 from pinward.routing.schemas import TravelMode
-from pinward.schemas import TEXT_PATTERN, ApiModel, Latitude, Longitude
+from pinward.schemas import ApiModel, Latitude, Longitude, TrimmedText
 
 # One day inside the range of datetime, so that no time zone conversion overflows.
 MIN_TIMESTAMP = datetime(1, 1, 2, tzinfo=UTC)
@@ -32,19 +32,18 @@ Timestamp = Annotated[
 ]
 # Text, not uuid.UUID: a device must get back the same spelling of an id that it sent.
 PinId = Annotated[str, StringConstraints(pattern=UUID_PATTERN)]
-Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=TEXT_PATTERN)]
 type PinType = Literal["hotel", "car", "restaurant", "office", "other"]
 type QuickNavSlot = Literal["home", "work"]
 
 
 class Pin(ApiModel):
     id: PinId
-    name: Text = Field(min_length=1, max_length=60)
+    name: TrimmedText = Field(min_length=1, max_length=60)
     type: PinType
     lat: Latitude
     lon: Longitude
-    address: Annotated[Text, Field(max_length=300)] | None
-    note: Text = Field(max_length=280)
+    address: Annotated[TrimmedText, Field(max_length=300)] | None
+    note: TrimmedText = Field(max_length=280)
     created_at: Timestamp
     updated_at: Timestamp
     last_used_at: Timestamp | None

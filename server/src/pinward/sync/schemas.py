@@ -5,8 +5,9 @@ from uuid import UUID
 
 from pydantic import Field, PlainValidator, ValidationError
 
-from pinward.schemas import ApiModel
-from pinward.sync.records import Pin, PinRecord, PinTombstone, QuickNavRecord, Text, Timestamp
+from pinward.errors import describe_validation_error
+from pinward.schemas import ApiModel, TrimmedText
+from pinward.sync.records import Pin, PinRecord, PinTombstone, QuickNavRecord, Timestamp
 
 MAX_LIVE_PIN_COUNT = 10_000
 
@@ -14,7 +15,7 @@ MAX_LIVE_PIN_COUNT = 10_000
 class RejectedPin(ApiModel):
     """A pushed pin that was not stored. The other pins of its request were."""
 
-    id: Text = Field(max_length=100)
+    id: TrimmedText = Field(max_length=100)
     code: Literal["invalid_request", "pin_limit_exceeded"]
     message: str
 
@@ -26,7 +27,7 @@ def parse_pushed_pin(value: object) -> PinRecord | RejectedPin:
     try:
         return (PinTombstone if value.get("deleted") else Pin).model_validate(value)
     except ValidationError as error:
-        message = "; ".join(f"{detail['loc'][0]}: {detail['msg']}" for detail in error.errors())
+        message = describe_validation_error(error)
         return RejectedPin(id=value["id"], code="invalid_request", message=message)
 
 
@@ -51,7 +52,7 @@ class SyncResponse(ApiModel):
 
 class RegistrationRequest(ApiModel):
     install_id: UUID = Field(description="Used for the rate limit only, and never stored.")
-    name: Text = Field(default="Phone", min_length=1, max_length=100)
+    name: TrimmedText = Field(default="Phone", min_length=1, max_length=100)
     is_tablet: bool = Field(default=False, strict=True)
 
 

@@ -6,7 +6,13 @@ from typing import Any, Literal
 from valhalla import ValhallaError
 
 from pinward.errors import ApiError
-from pinward.geometry import LatLon, compute_distance_meters, decode_polyline, encode_polyline
+from pinward.geometry import (
+    LatLon,
+    compute_distance_meters,
+    decode_polyline,
+    encode_polyline,
+    measure_path,
+)
 from pinward.regions.region import Region
 from pinward.regions.valhalla_config import MAX_SNAP_DISTANCE_METERS
 from pinward.routing.engine import Trip
@@ -15,7 +21,7 @@ from pinward.traffic.records import CLOSED_SPEED_KPH, RoadLocation
 from pinward.traffic.route_progress import find_remaining_line
 from pinward.traffic.route_traffic import DEPART_NOW
 from pinward.traffic.snapshot import TrafficSnapshot
-from pinward.traffic.tracing import measure_line_meters, trace_edges
+from pinward.traffic.tracing import trace_edges
 
 MAX_POINT_COUNT = 100_000
 # Valhalla cannot trace a shorter line.
@@ -28,7 +34,7 @@ DETOUR_ALLOWANCE_METERS = 10_000
 def decode_current_route(geometry: str) -> list[LatLon]:
     try:
         line = decode_polyline(geometry)
-    except (IndexError, OverflowError):
+    except (RuntimeError, TypeError):
         line = []
     if not 2 <= len(line) <= MAX_POINT_COUNT or not RoadLocation(tuple(line)).is_wgs84:
         raise ApiError(
@@ -49,7 +55,7 @@ def trace_remaining_trip(
     )
     if not remaining or compute_distance_meters(line[-1], best_line[-1]) > MAX_SNAP_DISTANCE_METERS:
         return "off_route"
-    length_meters = measure_line_meters(remaining)
+    length_meters = measure_path(remaining)
     if length_meters < MIN_TRACE_METERS:
         return best_trip
     if length_meters > _get_length_meters(best_trip) * MAX_DETOUR_RATIO + DETOUR_ALLOWANCE_METERS:

@@ -6,10 +6,10 @@ from pathlib import Path
 
 from pydantic import TypeAdapter
 
-from pinward.feeds.atomic_write import write_file_atomically
 from pinward.feeds.download import download_feed
 from pinward.feeds.endpoint import FeedEndpoint
 from pinward.feeds.errors import FeedError
+from pinward.files import write_file_atomically
 from pinward.traffic.readers.datex_sites import SiteTable, read_datex_sites
 from pinward.traffic.readers.datex_speeds import read_datex_speeds
 from pinward.traffic.readers.geojson import read_geojson_speeds

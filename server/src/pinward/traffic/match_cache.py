@@ -8,7 +8,7 @@ from pathlib import Path
 
 from pydantic import TypeAdapter
 
-from pinward.feeds.atomic_write import write_file_atomically
+from pinward.files import write_file_atomically
 from pinward.regions.region import Region
 from pinward.traffic.matching import Match, match_location
 from pinward.traffic.records import RoadLocation

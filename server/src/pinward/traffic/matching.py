@@ -2,16 +2,11 @@
 
 from typing import Any, NamedTuple
 
-from pinward.geometry import LatLon, encode_polyline
+from pinward.geometry import LatLon, encode_polyline, measure_path
 from pinward.regions.region import Region
 from pinward.schemas import Point
 from pinward.traffic.records import RoadLocation, SkipReason
-from pinward.traffic.tracing import (
-    FREE_FLOW_COSTING,
-    SEARCH_RADIUS_METERS,
-    measure_line_meters,
-    trace_edges,
-)
+from pinward.traffic.tracing import FREE_FLOW_COSTING, SEARCH_RADIUS_METERS, trace_edges
 
 # A feed's bearing can be as coarse as "northbound".
 BEARING_TOLERANCE_DEGREES = 75
@@ -50,7 +45,7 @@ def match_location(region: Region, location: RoadLocation) -> Match:
 
 def _match_line(region: Region, positions: list[LatLon]) -> list[MatchedEdge]:
     edges = trace_edges(region, encode_polyline(positions), "map_snap")
-    line_meters = measure_line_meters(positions)
+    line_meters = measure_path(positions)
     matched_meters = sum(edge.length_meters for edge in edges)
     max_meters = line_meters * MAX_LENGTH_RATIO + LENGTH_TOLERANCE_METERS
     if not edges or not line_meters * MIN_LENGTH_RATIO <= matched_meters <= max_meters:

@@ -5,10 +5,10 @@ import shutil
 from datetime import datetime
 
 from pinward.feeds.errors import FeedError
+from pinward.files import lock_directory
 from pinward.regions.region import Region
 from pinward.traffic.fetching import fetch_reading
 from pinward.traffic.freshness import limit_lifetime
-from pinward.traffic.locking import lock_directory
 from pinward.traffic.observations import locate_records
 from pinward.traffic.records import collect_reading
 from pinward.traffic.sources import TrafficSource, open_source_store

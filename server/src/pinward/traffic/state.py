@@ -10,10 +10,9 @@ from pathlib import Path
 
 import numpy as np
 
-from pinward.feeds.atomic_write import write_file_atomically
+from pinward.files import lock_directory, write_file_atomically
 from pinward.regions.region import Region
 from pinward.traffic.archive import write_archive
-from pinward.traffic.locking import lock_directory
 from pinward.traffic.observations import OBSERVATION_TYPE, Observations
 from pinward.traffic.snapshot import TrafficSnapshot, build_snapshot
 from pinward.traffic.sources import open_source_store

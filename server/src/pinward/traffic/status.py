@@ -5,7 +5,7 @@ from pathlib import Path
 
 from pydantic import BaseModel
 
-from pinward.feeds.atomic_write import write_file_atomically
+from pinward.files import write_file_atomically
 from pinward.regions.region import Region
 from pinward.traffic.records import SkipReason
 from pinward.traffic.schemas import TrafficSourceHealth

@@ -1,13 +1,10 @@
 """Lookup of the directed edges under a line."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import pairwise, starmap
 from typing import Any, Literal
 
 from valhalla import ValhallaError
 
-from pinward.geometry import LatLon, compute_distance_meters
 from pinward.regions.region import Region
 from pinward.routing.engine import ValhallaRequest
 
@@ -66,7 +63,3 @@ def trace_edges(
         )
         for edge in response["edges"]
     ]
-
-
-def measure_line_meters(positions: Sequence[LatLon]) -> float:
-    return sum(starmap(compute_distance_meters, pairwise(positions)))

@@ -6,10 +6,9 @@ from typing import Any
 
 import numpy as np
 
-from pinward.geometry import encode_polyline
+from pinward.geometry import Points, encode_polyline, measure_path
 from pinward.routing.schemas import IntermediateStop, RouteOption, TransitLeg
 from pinward.schemas import Point
-from pinward.transit.geometry import Points, measure_path
 from pinward.transit.planner import Itinerary
 from pinward.transit.realtime.snapshot import StopState
 from pinward.transit.schedule import ARRIVAL, Schedule

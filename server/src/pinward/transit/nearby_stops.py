@@ -4,7 +4,7 @@ from collections.abc import Callable
 
 import numpy as np
 
-from pinward.transit.geometry import Points, measure_distances
+from pinward.geometry import Points, measure_distances
 from pinward.transit.search.interface import StopWalks
 from pinward.transit.walks import WALK_METERS_PER_SECOND, Walk
 

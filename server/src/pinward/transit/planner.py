@@ -3,8 +3,8 @@
 from dataclasses import dataclass
 from functools import cached_property, partial
 
+from pinward.geometry import Points, measure_distances
 from pinward.regions.valhalla_config import MAX_SNAP_DISTANCE_METERS
-from pinward.transit.geometry import Points, measure_distances
 from pinward.transit.nearby_stops import NearbyStops
 from pinward.transit.search.interface import Journey, JourneySearch
 from pinward.transit.walks import WALK_METERS_PER_SECOND, Walk, WalkRouter

@@ -10,8 +10,8 @@ import numpy as np
 from numpy.typing import NDArray
 from pydantic import BaseModel
 
+from pinward.geometry import Points
 from pinward.routing.schemas import LegMode
-from pinward.transit.geometry import Points
 from pinward.transit.service_days import convert_date_to_day, get_service_day_start
 
 TIMETABLE_DIRECTORY_NAME = "timetable"

@@ -3,12 +3,11 @@
 from typing import Any, NamedTuple
 
 import numpy as np
-from valhalla.midgard.utils import decode_polyline
 
 from pinward.errors import ApiError
+from pinward.geometry import Points, decode_polyline, measure_path
 from pinward.regions.region import Region
 from pinward.routing.engine import ValhallaRequest, request_trips
-from pinward.transit.geometry import Points, measure_path
 
 WALK_METERS_PER_SECOND = 5.1 / 3.6
 """Valhalla's default walking speed."""
@@ -57,7 +56,7 @@ class WalkRouter:
         # use_ferry only discourages the map's ferry routes, which have no timetable.
         if trip["summary"].get("has_ferry"):
             return None
-        street_path = np.array(decode_polyline(trip["legs"][0]["shape"], order="latlng"))
+        street_path = np.array(decode_polyline(trip["legs"][0]["shape"]))
         path = np.vstack([start, street_path, end])
         snap_meters = max(measure_path(path) - trip["summary"]["length"] * 1000, 0)
         return Walk(round(trip["summary"]["time"] + snap_meters / WALK_METERS_PER_SECOND), path)

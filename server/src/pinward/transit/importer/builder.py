@@ -5,7 +5,7 @@ from collections import defaultdict
 import numpy as np
 import polars as pl
 
-from pinward.transit.geometry import Points
+from pinward.geometry import Points
 from pinward.transit.gtfs.feed import GtfsFeed
 from pinward.transit.gtfs.stop_times import IS_FIRST_STOP
 from pinward.transit.importer.paths import build_paths

@@ -4,7 +4,7 @@ import numpy as np
 import polars as pl
 from numpy.typing import NDArray
 
-from pinward.transit.geometry import Points, measure_distances
+from pinward.geometry import Points, measure_distances, project_onto_segments
 from pinward.transit.gtfs.feed import GtfsFeed
 
 MAX_SHAPE_OFFSET_METERS = 300
@@ -35,7 +35,7 @@ def fit_shape(shape: Points, stops: Points) -> tuple[Points, NDArray[np.intp]]:
     The stops are matched in order with the least total offset, because the nearest segment can
     belong to the wrong pass of a line that uses a street twice.
     """
-    projections = _project_onto_segments(stops, shape)
+    projections = project_onto_segments(stops, shape)
     offsets = measure_distances(stops[:, np.newaxis], projections)
     total_offsets = offsets.copy()
     for index in range(1, len(stops)):
@@ -48,13 +48,3 @@ def fit_shape(shape: Points, stops: Points) -> tuple[Points, NDArray[np.intp]]:
     is_on_shape = offsets[stop_numbers, segments] <= MAX_SHAPE_OFFSET_METERS
     inserted = np.where(is_on_shape[:, np.newaxis], projections[stop_numbers, segments], stops)
     return np.insert(shape, segments + 1, inserted, axis=0), segments + 1 + stop_numbers
-
-
-def _project_onto_segments(stops: Points, shape: Points) -> Points:
-    """Return the nearest point of each segment to each stop, indexed [stop, segment]."""
-    weights = np.array([1, np.cos(np.radians(stops[0, 0])) ** 2])
-    starts, directions = shape[:-1], np.diff(shape, axis=0)
-    squared_lengths = np.maximum(directions**2 @ weights, 1e-18)
-    fractions = ((stops[:, np.newaxis] - starts) * directions) @ weights / squared_lengths
-    projections: Points = starts + fractions.clip(0, 1)[..., np.newaxis] * directions
-    return projections

@@ -8,7 +8,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from pinward.transit.geometry import Points, measure_distances, measure_path
+from pinward.geometry import Points, measure_distances, measure_path
 from pinward.transit.gtfs.stops import TransferType
 from pinward.transit.timetable import Stop
 from pinward.transit.walks import WALK_METERS_PER_SECOND, Walk, WalkRouter

@@ -9,7 +9,7 @@ from pathlib import Path
 
 import numpy as np
 
-from pinward.feeds.atomic_write import write_file_atomically
+from pinward.files import write_file_atomically
 from pinward.transit.timetable import Records
 
 SNAPSHOT_FILE_PATTERN = "realtime-v1-{source_name}.npz"
