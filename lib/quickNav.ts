@@ -13,7 +13,7 @@ import type { TravelMode } from '@/types/travel';
 
 import { isSamePoint, toPoint } from './geo';
 import { findLivePin, toDestination } from './pins/records';
-import { getAutomaticUpdatedAt } from './time';
+import { getEarliestUpdatedAt } from './time';
 
 export function selectSlotSetting(
   records: QuickNavRecords,
@@ -50,7 +50,7 @@ export function moveSlotsToPins(records: QuickNavRecords, pinRecords: PinRecords
     const movedSetting: QuickNavSetting = {
       ...setting,
       ...toPoint(pin),
-      updatedAt: getAutomaticUpdatedAt(setting.updatedAt),
+      updatedAt: getEarliestUpdatedAt(setting.updatedAt),
       syncState: 'local',
     };
     nextRecords = { ...nextRecords, [setting.slot]: movedSetting };

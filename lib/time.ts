@@ -13,7 +13,7 @@ export function getNextUpdatedAt(previousUpdatedAt: string | undefined, nowMs: n
   return toTimestamp(Math.max(nowMs, earliestMs));
 }
 
-/** For a change that the app makes by itself. It loses to any user's edit or delete elsewhere. */
-export function getAutomaticUpdatedAt(previousUpdatedAt: string): string {
+/** For a change that must lose to a concurrent edit or delete on another device. */
+export function getEarliestUpdatedAt(previousUpdatedAt: string): string {
   return toTimestamp(Date.parse(previousUpdatedAt) + 1);
 }

@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import { describeWriteError } from '@/lib/pins/errors';
-import { isLivePin } from '@/lib/pins/records';
+import { findLivePin } from '@/lib/pins/records';
 import { describeReadError } from '@/lib/placeFiles/errors';
+import { createImportTombstone } from '@/lib/placeFiles/importedPin';
 import { planImport } from '@/lib/placeFiles/planImport';
 import { readPlaceFile } from '@/lib/placeFiles/readPlaceFile';
 import { scaleProgress, type TaskOptions } from '@/lib/timeSlicing';
@@ -102,13 +103,18 @@ export function createImportStore(
   function countEditedPins(): number {
     const { records } = pins.getState();
     return store.getState().importedPins.filter(({ id, updatedAt }) => {
-      const record = records.get(id);
-      return isLivePin(record) && record.updatedAt !== updatedAt;
+      const pin = findLivePin(records, id);
+      return pin !== null && pin.updatedAt !== updatedAt;
     }).length;
   }
 
   async function undoImport(): Promise<void> {
-    await pins.deletePins(store.getState().importedPins.map(({ id }) => id));
+    await pins.commitChanges((records) =>
+      store
+        .getState()
+        .importedPins.flatMap(({ id }) => findLivePin(records, id) ?? [])
+        .map(createImportTombstone),
+    );
     store.setState({ importedPins: [] });
   }
 

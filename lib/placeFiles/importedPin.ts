@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
-import type { Pin } from '@/types/pin';
+import type { Pin, PinTombstone } from '@/types/pin';
 import type { Place } from '@/types/placeFile';
 
 import { MAX_PARKING_AGE_MS } from '../parkedCar';
@@ -7,11 +7,15 @@ import { hasCreationDate, UNKNOWN_CREATION_MS } from '../pins/creationDate';
 import { buildDefaultName, createPin } from '../pins/records';
 import { sortPinsByActivity } from '../pins/sort';
 import { sanitizeText, truncateCodePoints } from '../text';
-import { toTimestamp } from '../time';
+import { getEarliestUpdatedAt, toTimestamp } from '../time';
 import { MAX_ADDRESS_LENGTH } from './limits';
 
 /** The length of the longest list of recent pins, which is the watch's. */
 const RECENT_PIN_COUNT = 10;
+
+// A restored pin shares its id with the original, and Undo writes a tombstone 1 ms after it. Both
+// must be older than the original, or linking a device that has it would delete it there.
+const BACKUP_BACKDATE_MS = 2;
 
 /** A pin created at or after the result would displace a recent pin or the parked car. */
 export function getRecencyCutoffMs(pins: readonly Pin[], nowMs: number): number {
@@ -47,10 +51,16 @@ export function createImportedPin(
   nowMs: number,
 ): Pin {
   const { address, createdAtMs, metadata } = place;
+  const pin = createPin(id, place, address || null, nowMs);
+  if (metadata) {
+    const updatedAt = toTimestamp(Date.parse(metadata.updatedAt) - BACKUP_BACKDATE_MS);
+    return { ...pin, ...metadata, id, updatedAt };
+  }
   const canKeepDate = createdAtMs !== null && createdAtMs > 0 && createdAtMs < recencyCutoffMs;
-  return {
-    ...createPin(id, place, address || null, nowMs),
-    ...(metadata ?? { createdAt: toTimestamp(canKeepDate ? createdAtMs : UNKNOWN_CREATION_MS) }),
-    id,
-  };
+  return { ...pin, createdAt: toTimestamp(canKeepDate ? createdAtMs : UNKNOWN_CREATION_MS) };
+}
+
+/** Undoes an import. Unlike a delete, it loses to every later version on another device. */
+export function createImportTombstone({ id, updatedAt }: Pin): PinTombstone {
+  return { id, updatedAt: getEarliestUpdatedAt(updatedAt), deleted: true, syncState: 'local' };
 }

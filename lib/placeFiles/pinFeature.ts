@@ -11,7 +11,8 @@ export const EXPORT_VERSION = 1;
 
 const pinFeatureSchema = z.object({
   type: z.literal('Feature'),
-  id: z.guid(),
+  // The server returns ids in lower case.
+  id: z.guid().toLowerCase(),
   geometry: z.object({
     type: z.literal('Point'),
     coordinates: z.tuple([pointSchema.shape.lon, pointSchema.shape.lat]),

@@ -1,4 +1,4 @@
-import type { PinRecord } from '@/types/pin';
+import type { PinRecords } from '@/types/pin';
 import type { ImportPlan, Place, PlaceFile } from '@/types/placeFile';
 
 import { isLivePin } from '../pins/records';
@@ -8,8 +8,7 @@ import { isRejectedEntry } from './entries';
 import { createImportedPin, fitPlace, getRecencyCutoffMs } from './importedPin';
 
 type ImportContext = {
-  /** The stored pins and tombstones by id. */
-  records: ReadonlyMap<string, PinRecord>;
+  records: PinRecords;
   createId: () => string;
   nowMs: number;
 };

@@ -4,7 +4,7 @@ import { formatCoordinates } from '@/lib/format/coordinates';
 import { toPoint } from '@/lib/geo';
 import { buildDefaultName, findLivePin } from '@/lib/pins/records';
 import { sortPinsByActivity } from '@/lib/pins/sort';
-import { getAutomaticUpdatedAt } from '@/lib/time';
+import { getEarliestUpdatedAt } from '@/lib/time';
 import type { RoutingService } from '@/services/routing/RoutingService';
 import type { Point } from '@/types/geo';
 import type { GeocodedAddress, Pin } from '@/types/pin';
@@ -41,7 +41,7 @@ export function createAddressLookup(
 
   async function fillPinAddress(pin: Pin): Promise<GeocodedAddress | null> {
     try {
-      const result = await queryClient.fetchQuery(getQueryOptions(pin));
+      const result = await queryClient.query(getQueryOptions(pin));
       if (result.address !== null) await pins.fillAddress(pin.id, pin, result.address);
       return result;
     } catch {
@@ -58,7 +58,7 @@ export function createAddressLookup(
     await pins.commitChanges((records) => {
       const currentPin = findLivePin(records, pin.id);
       if (currentPin?.updatedAt !== pin.updatedAt) return [];
-      const updatedAt = getAutomaticUpdatedAt(pin.updatedAt);
+      const updatedAt = getEarliestUpdatedAt(pin.updatedAt);
       return [{ ...currentPin, name, updatedAt, syncState: 'local' }];
     });
   }

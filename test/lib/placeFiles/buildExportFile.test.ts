@@ -54,6 +54,9 @@ it('writes GPX coordinates without an exponent', async () => {
 });
 
 describe('GeoJSON as a backup', () => {
+  // 2 ms before the `updatedAt` of `buildPin`.
+  const toRestoredPin = (pin) => ({ ...pin, updatedAt: '2027-01-06T09:59:59.998Z' });
+
   it('restores every field of any pin', async () => {
     const text = fc.string({ unit: 'binary', maxLength: 60 }).map(sanitizeText);
     // JSON has no negative zero.
@@ -70,7 +73,7 @@ describe('GeoJSON as a backup', () => {
       fc.asyncProperty(fields, async (overrides) => {
         const pins = [{ ...PINS[0], ...overrides }];
 
-        expect((await reimportPins(pins, 'GeoJSON')).newPins).toEqual(pins);
+        expect((await reimportPins(pins, 'GeoJSON')).newPins).toEqual(pins.map(toRestoredPin));
       }),
     );
   });
@@ -78,7 +81,7 @@ describe('GeoJSON as a backup', () => {
   it('restores two pins with equal name and position', async () => {
     const pins = [buildPin(), buildPin()];
 
-    expect((await reimportPins(pins, 'GeoJSON')).newPins).toEqual(pins);
+    expect((await reimportPins(pins, 'GeoJSON')).newPins).toEqual(pins.map(toRestoredPin));
   });
 
   it('skips a pin that was renamed after the export', async () => {
@@ -89,11 +92,19 @@ describe('GeoJSON as a backup', () => {
     );
   });
 
+  it('recognizes an id that another program wrote in upper case', async () => {
+    const pin = buildPin();
+
+    const { newPins } = await reimportPins([{ ...pin, id: pin.id.toUpperCase() }], 'GeoJSON');
+
+    expect(newPins).toMatchObject([{ id: pin.id }]);
+  });
+
   it('restores a deleted pin under a new id', async () => {
     const pin = buildPin();
 
     const { newPins } = await reimportPins([pin], 'GeoJSON', [createTombstone(pin, NOW_MS)]);
 
-    expect(newPins).toEqual([{ ...pin, id: expect.not.stringMatching(pin.id) }]);
+    expect(newPins).toEqual([{ ...toRestoredPin(pin), id: expect.not.stringMatching(pin.id) }]);
   });
 });

@@ -1,9 +1,18 @@
 import { toPoint } from '@/lib/geo';
+import { buildExportFile } from '@/lib/placeFiles/buildExportFile';
 import { MINUTE_MS } from '@/lib/time';
 import type { Pin } from '@/types/pin';
 
 import { buildPin, buildPointNorth, NOW_MS } from '../../support/builders';
-import { type Device, launchDevice, launchLinkedDevice, syncInOrder } from './launchDevice';
+import {
+  createDeviceServices,
+  type Device,
+  getPinNames,
+  launchDevice,
+  launchLinkedDevice,
+  linkDevice,
+  syncInOrder,
+} from './launchDevice';
 
 const OLD_FLAT = buildPin({ name: 'Old flat' });
 const NEW_FLAT = buildPin({ name: 'New flat', ...buildPointNorth(5000) });
@@ -57,4 +66,42 @@ it('does not revive a deleted pin by naming it after its street', async () => {
   await syncInOrder(tablet, phone);
 
   expect(phone.pins.getState().records.get(pin.id)).toMatchObject({ deleted: true });
+});
+
+describe('a backup that a new phone imports before it is linked', () => {
+  async function importBackup() {
+    const newPhone = await launchDevice(createDeviceServices(phone.services.sync));
+    const { text } = await buildExportFile(phone.pins.getState().pins, 'GeoJSON', NOW_MS);
+    newPhone.services.files.setPickedContent(text);
+    await newPhone.placeImport.chooseFile();
+    await newPhone.placeImport.confirmImport();
+    await newPhone.sync.syncNow();
+    return newPhone;
+  }
+
+  it('adds no duplicates', async () => {
+    const newPhone = await importBackup();
+
+    await linkDevice(newPhone, phone);
+
+    expect(getPinNames(newPhone)).toEqual(['New flat', 'Old flat']);
+  });
+
+  it('stays undone after a sync', async () => {
+    const newPhone = await importBackup();
+
+    await newPhone.placeImport.undoImport();
+    await newPhone.sync.syncNow();
+
+    expect(getPinNames(newPhone)).toEqual([]);
+  });
+
+  it('does not delete the originals when it is undone', async () => {
+    const newPhone = await importBackup();
+
+    await newPhone.placeImport.undoImport();
+    await linkDevice(newPhone, phone);
+
+    expect(getPinNames(newPhone)).toEqual(['New flat', 'Old flat']);
+  });
 });

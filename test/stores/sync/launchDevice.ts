@@ -18,11 +18,15 @@ export async function launchDevice(services = createDeviceServices(), permission
   return device;
 }
 
+export async function linkDevice(joiningDevice: Device, device: Device) {
+  await joiningDevice.sync.joinCollection((await device.sync.createPairingCode()).code);
+  await joiningDevice.sync.syncNow();
+}
+
 export async function launchLinkedDevice(device: Device) {
   const linkedDevice = await launchDevice(createDeviceServices(device.services.sync));
   await device.sync.syncNow();
-  await linkedDevice.sync.joinCollection((await device.sync.createPairingCode()).code);
-  await linkedDevice.sync.syncNow();
+  await linkDevice(linkedDevice, device);
   return linkedDevice;
 }
 

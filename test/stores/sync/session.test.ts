@@ -9,6 +9,7 @@ import {
   getPinNames,
   launchDevice,
   launchLinkedDevice,
+  linkDevice,
 } from './launchDevice';
 
 let phone: Device;
@@ -30,11 +31,6 @@ async function launchRevokedDevice() {
   const { devices } = await phone.sync.listDevices();
   await phone.sync.unlinkDevice(devices.find(({ isCurrent }) => !isCurrent)!);
   return device;
-}
-
-async function joinPhone(device: Device) {
-  await device.sync.joinCollection((await phone.sync.createPairingCode()).code);
-  await device.sync.syncNow();
 }
 
 it('keeps the token out of the storage that backups include', () => {
@@ -61,7 +57,7 @@ describe('a revoked token', () => {
     const tablet = await launchRevokedDevice();
     await tablet.sync.setEnabled(false);
 
-    await joinPhone(tablet);
+    await linkDevice(tablet, phone);
 
     expect(tablet.sync.settings.getState()).toMatchObject({ isEnabled: true, tokenLoss: null });
   });
@@ -80,7 +76,7 @@ describe('joining', () => {
     const tablet = await launchUnlinkedDevice();
     await tablet.sync.setEnabled(false);
 
-    await joinPhone(tablet);
+    await linkDevice(tablet, phone);
     await phone.sync.syncNow();
 
     expect([getPinNames(phone), getPinNames(tablet)]).toEqual([
@@ -106,7 +102,7 @@ describe('joining', () => {
   it('ignores a late 401 to the old token', async () => {
     const tablet = await launchUnlinkedDevice();
     jest.spyOn(tablet.services.sync, 'listDevices').mockImplementation(async (oldToken) => {
-      await joinPhone(tablet);
+      await linkDevice(tablet, phone);
       return phone.services.sync.listDevices(oldToken);
     });
 
