@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
+import { combineSubscriptions } from '@/lib/subscriptions';
 import type { Services } from '@/services/Services';
 import type { Unsubscribe } from '@/types/subscription';
 
@@ -29,7 +30,7 @@ export function createEnvironmentStore({
   }));
 
   function startWatching(): Unsubscribe {
-    const subscriptions = [
+    return combineSubscriptions([
       connectivity.watchOnline((isOnline) => {
         onlineManager.setOnline(isOnline);
         store.setState({ isOnline });
@@ -41,8 +42,7 @@ export function createEnvironmentStore({
       accessibility.watchScreenReader((isScreenReaderEnabled) =>
         store.setState({ isScreenReaderEnabled }),
       ),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    ]);
   }
 
   return { ...store, startWatching };

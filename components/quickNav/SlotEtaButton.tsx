@@ -23,6 +23,6 @@ type Props = {
 export function SlotEtaButton({ slot, destination, onGo }: Props): ReactElement {
   const [mode] = useDefaultMode();
   const result = useCachedRoute({ destination, mode }, { refreshIntervalMs: REFRESH_INTERVAL_MS });
-  const readout = buildQuickNavReadout(result, mode, useNow(MINUTE_MS));
+  const readout = buildQuickNavReadout(result, useNow(MINUTE_MS));
   return <QuickNavButton slot={slot} readout={readout} onPress={() => onGo(destination, mode)} />;
 }

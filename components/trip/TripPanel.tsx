@@ -7,9 +7,9 @@ import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import { formatAsOf } from '@/lib/format/date';
 import { getDurationQuantities } from '@/lib/format/duration';
+import { formatArrivalTime } from '@/lib/routes/summary';
 import { formatTrafficDelay } from '@/lib/routes/traffic';
 import { SECOND_MS } from '@/lib/time';
-import { formatArrivalTime } from '@/lib/trip/guidance';
 import { getTripProgress } from '@/lib/trip/progress';
 import type { Trip } from '@/types/trip';
 
@@ -57,7 +57,7 @@ export function TripPanel({ trip, followedRoute, action }: Props): ReactElement 
             <AppText variant="secondary" color="textSecondary">
               {isStale && route
                 ? formatAsOf(route.fetchedAtMs, nowMs)
-                : `arrive ${formatArrivalTime(option, progress, nowMs)}`}
+                : `arrive ${formatArrivalTime(option, nowMs, progress.remainingSeconds)}`}
             </AppText>
             {trafficDelay ? <StatusLabel text={trafficDelay} color="error" /> : null}
           </View>

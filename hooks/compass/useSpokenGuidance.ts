@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { SECOND_MS } from '@/lib/time';
 
@@ -14,14 +13,14 @@ export function useSpokenGuidance(text: string | null): void {
   const isVisible = useIsScreenVisible();
   const isSpeaking = useIsScreenReaderEnabled() && isVisible;
   const [sampledText, setSampledText] = useState(text);
-  const sampleText = useLatestCallback(() => setSampledText(text));
+  const sampleText = useEffectEvent(() => setSampledText(text));
   if (sampledText === null && text !== null) setSampledText(text);
 
   useEffect(() => {
     if (!isSpeaking) return;
     const timer = setInterval(sampleText, ANNOUNCEMENT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isSpeaking, sampleText]);
+  }, [isSpeaking]);
 
   useAnnouncement(sampledText);
 }

@@ -1,12 +1,11 @@
-import { useEffect } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useStores } from '../useStores';
 
 /** Runs sync while mounted, and tells the user when it turns itself off. */
 export function useAutomaticSync(onOpenDevices: () => void): void {
   const { sync, toasts } = useStores();
-  const openDevices = useLatestCallback(onOpenDevices);
+  const openDevices = useEffectEvent(onOpenDevices);
 
   useEffect(
     () =>
@@ -19,7 +18,7 @@ export function useAutomaticSync(onOpenDevices: () => void): void {
           actions: [{ label: 'View', onPress: openDevices }],
         });
       }),
-    [openDevices, sync, toasts],
+    [sync, toasts],
   );
   useEffect(() => sync.startSyncing(), [sync]);
 }

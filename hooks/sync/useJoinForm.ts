@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { formatCode, normalizeCode, validateCode } from '@/lib/sync/codes';
 import { describeOldCollection } from '@/lib/sync/status';
@@ -24,7 +23,7 @@ export function useJoinForm(kind: CodeKind, initialCode: string, onJoined: () =>
   const [text, setText] = useState(formatCode(initialCode));
   const [error, setError] = useState<string | null>(null);
   const code = normalizeCode(text);
-  const handleJoined = useLatestCallback(onJoined);
+  const handleJoined = useEffectEvent(onJoined);
 
   useDiscardGuard(code !== '' && code !== initialCode && !data);
   // An effect, so that the discard guard is off before `onJoined` leaves the screen.
@@ -32,7 +31,7 @@ export function useJoinForm(kind: CodeKind, initialCode: string, onJoined: () =>
     if (!data) return;
     toasts.showToast({ message: 'This device is linked', detail: describeOldCollection(data) });
     handleJoined();
-  }, [data, handleJoined, toasts]);
+  }, [data, toasts]);
 
   function changeText(nextText: string): void {
     setText(nextText);

@@ -19,11 +19,11 @@ export function useDescribeSyncError(): (error: unknown) => string {
   return (error) => describeSyncFailure(error instanceof ApiError ? error.code : null, isOnline);
 }
 
-/** Fails at once while offline instead of running later, and caches no code. */
+/** Keeps no code in the mutation cache. */
 export function useSyncMutation<Result, Input = void>(
   mutationFn: (input: Input) => Promise<Result>,
 ): UseMutationResult<Result, Error, Input> {
-  return useMutation({ mutationFn, networkMode: 'always', gcTime: 0 });
+  return useMutation({ mutationFn, gcTime: 0 });
 }
 
 export function useDeviceList(pollIntervalMs?: number): UseQueryResult<DeviceListResponse> {

@@ -75,17 +75,13 @@ export function restoreDeletedPin(pin: Pin, tombstone: PinTombstone, nowMs: numb
 
 /** A use is not an edit: `updatedAt` stays, and `lastUsedAt` never decreases. */
 export function recordPinUse(pin: Pin, mode: TravelMode | null, usedAtMs: number): Pin {
+  const previousUseMs = pin.lastUsedAt === null ? 0 : Date.parse(pin.lastUsedAt);
   return {
     ...pin,
-    lastUsedAt: toTimestamp(Math.max(usedAtMs, getLastUsedMs(pin))),
+    lastUsedAt: toTimestamp(Math.max(usedAtMs, previousUseMs)),
     lastTravelMode: mode ?? pin.lastTravelMode,
     syncState: 'local',
   };
-}
-
-/** 0 for a pin that was never used. */
-export function getLastUsedMs(pin: Pick<Pin, 'lastUsedAt'>): number {
-  return pin.lastUsedAt === null ? 0 : Date.parse(pin.lastUsedAt);
 }
 
 /** The mode of a one-touch Go. */

@@ -1,27 +1,54 @@
 import type { RouteFailure } from '@/types/route';
 
-const FAILURE_MESSAGES: Record<RouteFailure, string> = {
-  offline: "You're offline — route needs a connection",
-  timeout: 'The route is taking too long to load',
-  unavailable: "Pinward's server can't be reached",
-  refused: "The route couldn't be loaded",
-  outside_coverage: 'Pinward has no routes in this area',
-  no_route: 'No route found',
-  no_transit_data: 'No transit timetable for this area',
-  no_transit_route: 'No transit route found',
-  no_location: "Your location isn't available",
-};
+/** `summary` fits half the width of a small phone. */
+type FailureTexts = { message: string; advice: string; summary: string };
 
-const FAILURE_ADVICE: Record<RouteFailure, string> = {
-  offline: 'The compass works without a signal.',
-  timeout: 'Your connection may be slow. The compass works without one.',
-  unavailable: 'Your maps app and the compass still work.',
-  refused: 'Try again in a moment.',
-  outside_coverage: 'Your maps app may know the way.',
-  no_route: 'Try another travel mode.',
-  no_transit_data: 'You can walk or drive there instead.',
-  no_transit_route: 'Try another time, or walk or drive there.',
-  no_location: 'Pinward needs your position to plan a route.',
+const FAILURE_TEXTS: Record<RouteFailure, FailureTexts> = {
+  offline: {
+    message: "You're offline — route needs a connection",
+    advice: 'The compass works without a signal.',
+    summary: "You're offline",
+  },
+  timeout: {
+    message: 'The route is taking too long to load',
+    advice: 'Your connection may be slow. The compass works without one.',
+    summary: 'Slow connection',
+  },
+  unavailable: {
+    message: "Pinward's server can't be reached",
+    advice: 'Your maps app and the compass still work.',
+    summary: 'Server unavailable',
+  },
+  refused: {
+    message: "The route couldn't be loaded",
+    advice: 'Try again in a moment.',
+    summary: "Couldn't load",
+  },
+  outside_coverage: {
+    message: 'Pinward has no routes in this area',
+    advice: 'Your maps app may know the way.',
+    summary: 'No routes here',
+  },
+  no_route: {
+    message: 'No route found',
+    advice: 'Try another travel mode.',
+    summary: 'No route found',
+  },
+  no_transit_data: {
+    message: 'No transit timetable for this area',
+    advice: 'You can walk or drive there instead.',
+    summary: 'No timetable here',
+  },
+  no_transit_route: {
+    message: 'No transit route found',
+    advice: 'Try another time, or walk or drive there.',
+    summary: 'No transit route',
+  },
+  no_location: {
+    message: "Your location isn't available",
+    advice: 'Pinward needs your position to plan a route.',
+    summary: 'Needs location',
+  },
 };
 
 const DEFINITIVE_FAILURES: readonly RouteFailure[] = [
@@ -32,11 +59,15 @@ const DEFINITIVE_FAILURES: readonly RouteFailure[] = [
 ];
 
 export function describeRouteFailure(failure: RouteFailure): string {
-  return FAILURE_MESSAGES[failure];
+  return FAILURE_TEXTS[failure].message;
 }
 
 export function describeFailureAdvice(failure: RouteFailure): string {
-  return FAILURE_ADVICE[failure];
+  return FAILURE_TEXTS[failure].advice;
+}
+
+export function summarizeRouteFailure(failure: RouteFailure): string {
+  return FAILURE_TEXTS[failure].summary;
 }
 
 /** Whether the server answered that no route exists, which supersedes a cached route. */

@@ -1,6 +1,6 @@
 import { chunk, partition } from 'es-toolkit';
 
-import type { PinRecord } from '@/types/pin';
+import type { PinRecords } from '@/types/pin';
 import type { QuickNavRecords } from '@/types/quickNav';
 import type { SyncRequest, SyncResponse } from '@/types/sync';
 
@@ -15,10 +15,7 @@ import {
 export const BATCH_PIN_COUNT = 500;
 
 /** Always at least one request. Tombstones go first because they free capacity on the server. */
-export function buildSyncRequests(
-  pins: ReadonlyMap<string, PinRecord>,
-  quickNav: QuickNavRecords,
-): SyncRequest[] {
+export function buildSyncRequests(pins: PinRecords, quickNav: QuickNavRecords): SyncRequest[] {
   const wirePins = selectUnsyncedPins(pins).map(toWirePin);
   const [tombstones, livePins] = partition(wirePins, (pin) => pin.deleted);
   const [firstBatch = [], ...laterBatches] = chunk([...tombstones, ...livePins], BATCH_PIN_COUNT);

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
-import type { Pin, PinRecord } from '@/types/pin';
+import type { Pin, PinRecord, PinRecords } from '@/types/pin';
 import { QUICK_NAV_SLOTS, type QuickNavRecord, type QuickNavRecords } from '@/types/quickNav';
 import type { SyncResponse, WirePin, WireQuickNav } from '@/types/sync';
 
@@ -50,10 +50,7 @@ function isUpToDate(localRecord: PinRecord | undefined, serverPin: WirePin): boo
  * Merges `response` into `records`, which may have changed since the request, and returns the
  * changed records. A record that a full snapshot lacks is pushed again, never deleted.
  */
-export function reconcilePins(
-  records: ReadonlyMap<string, PinRecord>,
-  response: SyncResponse,
-): PinRecord[] {
+export function reconcilePins(records: PinRecords, response: SyncResponse): PinRecord[] {
   const changedRecords = response.pins
     .filter((serverPin) => !isUpToDate(records.get(serverPin.id), serverPin))
     .map((serverPin) => reconcilePin(records.get(serverPin.id), serverPin))

@@ -1,4 +1,4 @@
-import type { PinRecord } from '@/types/pin';
+import type { PinRecord, PinRecords } from '@/types/pin';
 import { QUICK_NAV_SLOTS, type QuickNavRecord, type QuickNavRecords } from '@/types/quickNav';
 import type { WirePin, WireQuickNav } from '@/types/sync';
 
@@ -17,7 +17,7 @@ export function toWireQuickNav(record: QuickNavRecord): WireQuickNav {
   return { slot, pinId, lat, lon, defaultMode, updatedAt, deleted };
 }
 
-export function selectUnsyncedPins(records: ReadonlyMap<string, PinRecord>): PinRecord[] {
+export function selectUnsyncedPins(records: PinRecords): PinRecord[] {
   return [...records.values()].filter((record) => record.syncState === 'local');
 }
 
@@ -29,9 +29,6 @@ export function selectUnsyncedQuickNav(records: QuickNavRecords): QuickNavRecord
   return selectQuickNavRecords(records).filter((record) => record.syncState === 'local');
 }
 
-export function countUnsyncedRecords(
-  pins: ReadonlyMap<string, PinRecord>,
-  quickNav: QuickNavRecords,
-): number {
+export function countUnsyncedRecords(pins: PinRecords, quickNav: QuickNavRecords): number {
   return selectUnsyncedPins(pins).length + selectUnsyncedQuickNav(quickNav).length;
 }

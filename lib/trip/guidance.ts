@@ -1,10 +1,8 @@
 import type { UnitSystem } from '@/types/preferences';
 import type { RouteOption, TransitLeg } from '@/types/route';
 
-import { formatClockTime } from '../format/date';
 import { formatDistance } from '../format/distance';
-import { SECOND_MS } from '../time';
-import { describeLeg, describeLine, getItineraryTimes } from '../transit/itinerary';
+import { describeLeg, describeLine } from '../transit/itinerary';
 import { formatStopTime } from '../transit/time';
 import type { TripProgress } from './progress';
 
@@ -37,15 +35,4 @@ export function describeGuidance(
   if (!step || metersToManeuver === null) return null;
   const distance = formatDistance(metersToManeuver, unitSystem);
   return { instruction: step.instruction, detail: `${stepIndex === 0 ? 'For' : 'In'} ${distance}` };
-}
-
-export function formatArrivalTime(
-  option: RouteOption,
-  { remainingSeconds }: TripProgress,
-  nowMs: number,
-): string {
-  const times = getItineraryTimes(option);
-  return times
-    ? formatStopTime(times.arriveAt, nowMs)
-    : formatClockTime(nowMs + remainingSeconds * SECOND_MS);
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { PIN_TYPES } from '@/types/pin';
 import { TRAVEL_MODES } from '@/types/travel';
 
-import { pointSchema } from '../schemas';
+import { destinationSchema, pointSchema } from '../schemas';
 
 export const WATCH_PROTOCOL_VERSION = 1;
 
@@ -16,10 +16,7 @@ const epochMs = z.number().min(0).max(Date.UTC(9999, 0));
 const mode = z.enum(TRAVEL_MODES);
 const type = z.enum(PIN_TYPES);
 
-const placeSchema = pointSchema.extend({
-  pinId: z.string().nullable(),
-  name: z.string(),
-  type,
+const placeSchema = destinationSchema.extend({
   mode,
   distanceText: z.string().nullable(),
 });

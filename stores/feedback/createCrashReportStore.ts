@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { STORAGE_KEYS } from '@/constants/storageKeys';
 import { buildCrashReport } from '@/lib/feedback/crashReport';
+import { combineSubscriptions } from '@/lib/subscriptions';
 import { zCrashReport } from '@/services/api/generated/zod.gen';
 import type { Services } from '@/services/Services';
 import type { CrashReport } from '@/types/feedback';
@@ -61,7 +62,7 @@ export function createCrashReportStore(
     const subscriptions = [uncaughtErrors.watchErrors(reportError), watchQueue(queue, environment)];
     // After a read error, the stored reports wait for the next launch.
     store.load().catch(noop);
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return combineSubscriptions(subscriptions);
   }
 
   return { reportError, startReporting };

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 
+import { combineSubscriptions } from '@/lib/subscriptions';
 import { getBackoffMs } from '@/lib/sync/backoff';
 import { ApiError } from '@/services/api/ApiError';
 import type { FeedbackStatus } from '@/types/feedback';
@@ -59,19 +60,19 @@ export function watchQueue<Item>(queue: Queue<Item>, environment: EnvironmentSto
     void mutex.runExclusive(deliverItems);
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     environment.subscribe(requestDelivery),
     queue.subscribe(() => {
       const items = queue.getQueuedItems();
       if (items.some((item) => !knownItems.includes(item))) requestDelivery();
       knownItems = items;
     }),
-  ];
+  ]);
   requestDelivery();
 
   return () => {
     isWatching = false;
     clearTimeout(retryTimer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    unsubscribe();
   };
 }

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { isLivePin } from '@/lib/pins/records';
+import { combineSubscriptions } from '@/lib/subscriptions';
 import { discardLostEdit } from '@/lib/sync/conflicts';
 import type { PinEdit } from '@/types/pin';
 import type { Unsubscribe } from '@/types/subscription';
@@ -64,14 +65,13 @@ export function createSyncStore({ queryClient, ...dependencies }: Dependencies):
     },
 
     startSyncing() {
-      const subscriptions = [
+      return combineSubscriptions([
         scheduleSyncs(context, runner),
         watchNotices(context, session, () => void runner.syncNow().then(refreshDeviceList)),
         session.subscribe((_, previous) => {
           if (previous.token) void queryClient.resetQueries(DEVICE_LIST_QUERY);
         }),
-      ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      ]);
     },
 
     setEnabled: (isEnabled) => settings.setFields({ isEnabled, tokenLoss: null }),

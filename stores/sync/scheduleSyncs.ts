@@ -1,3 +1,6 @@
+import { noop } from 'es-toolkit';
+
+import { combineSubscriptions } from '@/lib/subscriptions';
 import { getBackoffMs } from '@/lib/sync/backoff';
 import { countUnsyncedRecords } from '@/lib/sync/wireRecords';
 import type { Unsubscribe } from '@/types/subscription';
@@ -31,14 +34,14 @@ export function scheduleSyncs(context: SyncContext, runner: SyncRunner): Unsubsc
 
   function handleRecordChange(): void {
     // The next change or sync writes the count again.
-    saveRecordCount(context).catch(() => undefined);
+    saveRecordCount(context).catch(noop);
     if (!hasUnsyncedRecords()) return;
     // The system may suspend a background app before a timer fires.
     if (environment.getState().isForeground) scheduleSync(SYNC_DEBOUNCE_MS);
     else startSync();
   }
 
-  const subscriptions = [
+  return combineSubscriptions([
     pins.subscribe(handleRecordChange),
     quickNav.subscribe(handleRecordChange),
     runner.subscribe(({ failureCount }, previous) => {
@@ -51,9 +54,6 @@ export function scheduleSyncs(context: SyncContext, runner: SyncRunner): Unsubsc
       if (isForeground || hasUnsyncedRecords()) startSync();
     }),
     watchSelection([environment, profile, settings], () => canSync(context), startSync),
-  ];
-  return () => {
-    clearTimeout(timer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-  };
+    () => clearTimeout(timer),
+  ]);
 }

@@ -1,3 +1,4 @@
+import { combineSubscriptions } from '@/lib/subscriptions';
 import type { Unsubscribe } from '@/types/subscription';
 
 type Subscribable = { subscribe(listener: () => void): Unsubscribe };
@@ -17,5 +18,5 @@ export function watchSelection<Value>(
     }),
   );
   listener(value);
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return combineSubscriptions(subscriptions);
 }

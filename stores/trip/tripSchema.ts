@@ -1,16 +1,11 @@
 import { z } from 'zod';
 
-import { pointSchema } from '@/lib/schemas';
+import { destinationSchema } from '@/lib/schemas';
 import { zRouteOption } from '@/services/api/generated/zod.gen';
-import { PIN_TYPES } from '@/types/pin';
 import { TRAVEL_MODES } from '@/types/travel';
 
 const targetSchema = z.object({
-  destination: pointSchema.extend({
-    pinId: z.string().nullable(),
-    name: z.string(),
-    type: z.enum(PIN_TYPES),
-  }),
+  destination: destinationSchema,
   mode: z.enum(TRAVEL_MODES),
 });
 

@@ -2,6 +2,7 @@ import { compact, debounce, maxBy } from 'es-toolkit';
 
 import { describeWriteError } from '@/lib/pins/errors';
 import { selectDefaultMode } from '@/lib/quickNav';
+import { combineSubscriptions } from '@/lib/subscriptions';
 import { buildWatchDirections } from '@/lib/watch/directions';
 import {
   parseWatchMessage,
@@ -84,7 +85,7 @@ export function connectWatch(watch: WatchService, stores: Stores): Unsubscribe {
     scheduleSnapshot();
   }
 
-  const subscriptions = [
+  return combineSubscriptions([
     ...[environment, pins, preferences, quickNav, trip].map((store) =>
       store.subscribe(scheduleSnapshot),
     ),
@@ -97,6 +98,5 @@ export function connectWatch(watch: WatchService, stores: Stores): Unsubscribe {
     }),
     watch.subscribeToMessages(handleMessage),
     scheduleSnapshot.cancel,
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

@@ -1,17 +1,15 @@
-import { createFakeServices } from '@/dev/fakes/createFakeServices';
-import { createStores } from '@/stores/createStores';
 import { MAX_BACKFILL_COUNT } from '@/stores/pins/createAddressLookup';
 import type { Pin } from '@/types/pin';
 
 import { buildPin, buildPointNorth, NOW_MS } from '../support/builders';
+import { launchStores } from '../support/launchStores';
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 
 async function createLookup(pins: Pin[]) {
-  const services = createFakeServices();
-  const stores = createStores(services);
+  const stores = await launchStores();
   await stores.pins.addPins(pins);
-  return { ...stores, routing: services.routing };
+  return { ...stores, routing: stores.services.routing };
 }
 
 function buildPinsWithoutAddress(count: number) {

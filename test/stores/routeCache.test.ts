@@ -5,10 +5,11 @@ import { START_POINT } from '@/dev/fakes/createFakeLocationService';
 import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
 import { HOUR_MS, SECOND_MS } from '@/lib/time';
 import { ApiError } from '@/services/api/ApiError';
-import { createStores, loadStores, type Stores } from '@/stores/createStores';
+import type { Stores } from '@/stores/createStores';
 import type { RouteQuery } from '@/types/route';
 
 import { buildPointNorth, NOW_MS } from '../support/builders';
+import { launchStores } from '../support/launchStores';
 import { buildItinerary, buildOption, buildResponse, DESTINATION } from '../support/routeBuilders';
 
 const QUERY: RouteQuery = { destination: DESTINATION, mode: 'transit' };
@@ -16,15 +17,11 @@ const QUERY: RouteQuery = { destination: DESTINATION, mode: 'transit' };
 let services: FakeServices;
 let stores: Stores;
 
-async function launchStores() {
-  await jest.advanceTimersByTimeAsync(0);
-  stores = createStores(services);
-  await loadStores(stores);
-}
-
 async function restartWithoutServer() {
   services.routing.getRoute = () => Promise.reject(new ApiError('network'));
-  await launchStores();
+  // Lets the pending route writes finish.
+  await jest.advanceTimersByTimeAsync(0);
+  stores = await launchStores(services);
 }
 
 /** Returns, for each of `count` destinations, whether it has a route. */
@@ -41,7 +38,7 @@ async function fetchRoutes(count: number) {
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW_MS });
   services = createFakeServices();
-  await launchStores();
+  stores = await launchStores(services);
 });
 
 it('reuses a recent route', async () => {

@@ -1,12 +1,11 @@
 import { START_POINT } from '@/dev/fakes/createFakeLocationService';
-import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { toDestination } from '@/lib/pins/records';
 import { toTimestamp } from '@/lib/time';
 import type { WatchMessage } from '@/lib/watch/protocol';
-import { createStores, loadStores } from '@/stores/createStores';
 import { connectWatch } from '@/stores/watch/connectWatch';
 
 import { buildPin, buildPointNorth, NOW_MS } from '../support/builders';
+import { launchStores } from '../support/launchStores';
 
 const PIN = buildPin(buildPointNorth(800));
 const PLACE = { ...toDestination(PIN), mode: 'walk', distanceText: null } as const;
@@ -18,9 +17,7 @@ function waitForSnapshot() {
 }
 
 async function createPhone() {
-  const services = createFakeServices('ios');
-  const stores = createStores(services);
-  await loadStores(stores);
+  const { services, ...stores } = await launchStores();
   return { ...services, watch: services.watch!, stores };
 }
 

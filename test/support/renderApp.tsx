@@ -3,10 +3,11 @@ import { Platform } from 'react-native';
 
 import { App } from '@/app/App';
 import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
-import { createStores, loadStores, type Stores } from '@/stores/createStores';
+import { createStores, type Stores } from '@/stores/createStores';
 import type { Pin } from '@/types/pin';
 
 import { NOW_MS } from './builders';
+import { launchStores } from './launchStores';
 import { TestMapView } from './TestMapView';
 
 type Options = {
@@ -70,13 +71,7 @@ export async function renderApp({ pins = [], isOnboarded = true, arrange }: Opti
   return services;
 }
 
-/** Reads what a later launch would find in storage. */
-export async function readStores(services: FakeServices) {
-  const stores = createStores(services);
-  await loadStores(stores);
-  return stores;
-}
-
+/** The pins that a later launch would find in storage. */
 export async function readPins(services: FakeServices) {
-  return (await readStores(services)).pins.getState().pins;
+  return (await launchStores(services)).pins.getState().pins;
 }

@@ -4,7 +4,8 @@ import { Platform } from 'react-native';
 import { THEME_COLORS } from '@/constants/theme';
 
 import { buildPin, buildPointNorth } from '../../support/builders';
-import { pressControl, readStores, renderApp } from '../../support/renderApp';
+import { launchStores } from '../../support/launchStores';
+import { pressControl, renderApp } from '../../support/renderApp';
 import { DESTINATION } from '../../support/routeBuilders';
 
 async function openSettings(options?: Parameters<typeof renderApp>[0]) {
@@ -39,7 +40,7 @@ it("stores the platform's alternative maps app", async () => {
 
   await pressControl(label, 'radio');
 
-  expect((await readStores(services)).preferences.getState().mapsApp).toBe(expectedApp);
+  expect((await launchStores(services)).preferences.getState().mapsApp).toBe(expectedApp);
 });
 
 it('shares the configured store link', async () => {
@@ -76,7 +77,7 @@ it('brings the battery notice back on request', async () => {
 
   await pressControl(/^Ask before my next trip/, 'switch');
 
-  expect((await readStores(services)).profile.getState().batteryNoticeAck).toBe(false);
+  expect((await launchStores(services)).profile.getState().batteryNoticeAck).toBe(false);
 });
 
 it("names the platform's map provider on the privacy page", async () => {

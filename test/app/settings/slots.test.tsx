@@ -7,12 +7,12 @@ import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { FIX_TIMEOUT_MS } from '@/lib/fixQuality';
 
 import { buildPin, buildPointNorth } from '../../support/builders';
+import { launchStores } from '../../support/launchStores';
 import {
   advanceTime,
   enterText,
   performAction,
   pressControl,
-  readStores,
   renderApp,
 } from '../../support/renderApp';
 
@@ -26,7 +26,7 @@ async function openWorkSlot(options: Parameters<typeof renderApp>[0] = {}) {
 }
 
 async function readWorkSlot(services: FakeServices) {
-  return (await readStores(services)).quickNav.getState().work;
+  return (await launchStores(services)).quickNav.getState().work;
 }
 
 async function setAndClearWorkSlot() {

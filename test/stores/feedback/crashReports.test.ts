@@ -4,21 +4,21 @@ import { HOUR_MS } from '@/lib/time';
 import { ApiError } from '@/services/api/ApiError';
 import { MAX_REPORT_COUNT } from '@/stores/feedback/createCrashReportStore';
 
-import { launchStores } from './launchStores';
+import { launchQueues } from './launchQueues';
 
 /** Resolves with the reports that the next launch sends. */
 async function crashOffline(errors: Error[]) {
-  const { services, stores, stopApp } = await launchStores();
+  const { services, stores, stopApp } = await launchQueues();
   services.connectivity.setOnline(false);
   await Promise.all(errors.map(stores.crashReports.reportError));
   stopApp();
   services.connectivity.setOnline(true);
-  await launchStores(services);
+  await launchQueues(services);
   return services.feedback.crashReports;
 }
 
 it('sends an uncaught error once', async () => {
-  const { services } = await launchStores();
+  const { services } = await launchQueues();
 
   services.uncaughtErrors.emitError(new RangeError());
   await jest.advanceTimersByTimeAsync(HOUR_MS);
@@ -41,7 +41,7 @@ it('bounds the stored reports', async () => {
 });
 
 it('drops a report that the server refuses', async () => {
-  const { services, stores } = await launchStores();
+  const { services, stores } = await launchQueues();
   services.feedback.setFailure(new ApiError('http', 422));
 
   await stores.crashReports.reportError(new Error());
@@ -51,7 +51,7 @@ it('drops a report that the server refuses', async () => {
 });
 
 it('sends a report that cannot be stored', async () => {
-  const { services, stores } = await launchStores();
+  const { services, stores } = await launchQueues();
   services.storage.setFailure('write');
 
   await stores.crashReports.reportError(new Error());

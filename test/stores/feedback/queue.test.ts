@@ -6,12 +6,12 @@ import { ApiError } from '@/services/api/ApiError';
 import type { Stores } from '@/stores/createStores';
 
 import { buildMessage } from '../../support/feedback';
-import { launchStores } from './launchStores';
+import { launchQueues } from './launchQueues';
 
 const NETWORK_ERROR = new ApiError('network');
 
 async function queueWithFailure(error: Error | null) {
-  const app = await launchStores();
+  const app = await launchQueues();
   const screenshotFileName = await app.services.screenshots.saveImage(SAMPLE_IMAGE);
   const message = buildMessage({ screenshotFileName });
   app.services.feedback.setFailure(error);
@@ -80,7 +80,7 @@ describe('a retry', () => {
     const { services, stopApp, message, requests } = await queueWithFailure(NETWORK_ERROR);
     stopApp();
 
-    await launchStores(services);
+    await launchQueues(services);
 
     const expectedRequest = { id: message.id, screenshot: { name: message.screenshotFileName } };
     expect(requests).toMatchObject([expectedRequest, expectedRequest]);
@@ -97,7 +97,7 @@ describe('a retry', () => {
 });
 
 it('sends once when the connection flaps during the request', async () => {
-  const { services, stores } = await launchStores();
+  const { services, stores } = await launchQueues();
   const sendFeedback = jest.spyOn(services.feedback, 'sendFeedback').mockReturnValue(delay(1000));
   await stores.feedback.queueMessage(buildMessage());
   await jest.advanceTimersByTimeAsync(500);
@@ -148,7 +148,7 @@ describe('a screenshot file is deleted', () => {
     await services.screenshots.saveImage(SAMPLE_IMAGE);
     stopApp();
 
-    await launchStores(services);
+    await launchQueues(services);
 
     expect(await services.screenshots.listFileNames()).toEqual([screenshotFileName]);
   });

@@ -1,7 +1,8 @@
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
-import { createStores } from '@/stores/createStores';
+import { combineSubscriptions } from '@/lib/subscriptions';
 
 import { NOW_MS } from '../../support/builders';
+import { launchStores } from '../../support/launchStores';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW_MS });
@@ -15,14 +16,13 @@ afterEach(() => {
 });
 
 /** Starts both queues as the app does. Pass the services of an earlier launch to keep its storage. */
-export async function launchStores(services = createFakeServices()) {
-  const stores = createStores(services);
-  await stores.feedback.load();
+export async function launchQueues(services = createFakeServices()) {
+  const stores = await launchStores(services);
   const subscriptions = [
     stores.environment.startWatching(),
     stores.feedback.startDelivery(),
     stores.crashReports.startReporting(),
   ];
   await jest.advanceTimersByTimeAsync(0);
-  return { services, stores, stopApp: () => subscriptions.forEach((unsubscribe) => unsubscribe()) };
+  return { services, stores, stopApp: combineSubscriptions(subscriptions) };
 }
