@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { selectDefaultMode } from '@/lib/quickNav';
+import { selectDefaultMode } from '@/lib/quickNav/slots';
 import type { TravelMode } from '@/types/travel';
 
 import { usePreference } from './usePreference';

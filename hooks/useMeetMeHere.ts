@@ -4,7 +4,7 @@ import { FIX_TIMEOUT_MS, isFixFresh } from '@/lib/fixQuality';
 import { buildMeetingLabel } from '@/lib/meetingLabel';
 import { buildMeetMeMessage } from '@/lib/shareMessages';
 
-import { useAcquirePosition } from './useAcquirePosition';
+import { useAcquirePosition } from './location/useAcquirePosition';
 import { useShareText } from './useShareText';
 import { useStores } from './useStores';
 

@@ -4,8 +4,8 @@ import { useEffect, useRef } from 'react';
 import { buildQuickActionItems } from '@/lib/quickActions';
 import type { QuickActionItem } from '@/types/quickAction';
 
+import { usePins } from './pins/usePins';
 import { useIsForeground } from './useEnvironment';
-import { usePins } from './usePins';
 import { useServices } from './useServices';
 
 /** Keeps the app icon's menu in step with the pins. */

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import { z } from 'zod';
 
 import { STORAGE_KEYS } from '@/constants/storageKeys';
-import { moveSlotsToPins, selectSlotSettings } from '@/lib/quickNav';
+import { moveSlotsToPins, selectSlotSettings } from '@/lib/quickNav/slots';
 import { pointSchema, syncStateSchema, timestampSchema } from '@/lib/schemas';
 import { getNextUpdatedAt } from '@/lib/time';
 import type { StorageService } from '@/services/storage/StorageService';

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { useAcquirePosition } from '@/hooks/location/useAcquirePosition';
 import { useSavePin } from '@/hooks/pins/useSavePin';
-import { useAcquirePosition } from '@/hooks/useAcquirePosition';
 import { useDefaultMode } from '@/hooks/useDefaultMode';
 import { useQuickActionItems } from '@/hooks/useQuickActionItems';
 import { useServices } from '@/hooks/useServices';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { DeletedPinNotice } from '@/components/pins/DeletedPinNotice';
 import { PinEditor } from '@/components/pins/PinEditor';
-import { usePin } from '@/hooks/usePins';
+import { usePin } from '@/hooks/pins/usePins';
 
 import type { ScreenProps } from '../navigation/routes';
 

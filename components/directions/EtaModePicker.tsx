@@ -1,8 +1,8 @@
 import { mapValues } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
+import { useCachedRoute } from '@/hooks/directions/useCachedRoute';
 import type { Directions } from '@/hooks/directions/useDirections';
-import { useCachedRoute } from '@/hooks/useCachedRoute';
 import { formatDuration } from '@/lib/format/duration';
 import type { RouteOption } from '@/types/route';
 import type { TravelMode } from '@/types/travel';

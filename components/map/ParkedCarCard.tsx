@@ -3,10 +3,10 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { usePins } from '@/hooks/pins/usePins';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useDistanceText } from '@/hooks/useLocation';
 import { useNow } from '@/hooks/useNow';
-import { usePins } from '@/hooks/usePins';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import { expandUnits } from '@/lib/format/quantity';

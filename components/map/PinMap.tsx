@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { useTripLines } from '@/hooks/directions/useTripLines';
-import { usePins } from '@/hooks/usePins';
+import { usePins } from '@/hooks/pins/usePins';
 import { groupVisiblePins, resolveGroupTarget } from '@/lib/pins/clusters';
 import type { Point } from '@/types/geo';
 import type { MapCamera, MapInsets, MapMarker, MapViewport } from '@/types/map';

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { usePins } from '@/hooks/usePins';
+import { usePins } from '@/hooks/pins/usePins';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';

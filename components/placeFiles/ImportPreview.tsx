@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { usePins } from '@/hooks/pins/usePins';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { usePins } from '@/hooks/usePins';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import {

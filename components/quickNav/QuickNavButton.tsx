@@ -6,7 +6,7 @@ import { MISSING_VALUE, QUICK_NAV_LABELS } from '@/constants/labels';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDuration, getDurationQuantities } from '@/lib/format/duration';
 import { expandUnits } from '@/lib/format/quantity';
-import type { QuickNavReadout } from '@/lib/quickNavReadout';
+import type { QuickNavReadout } from '@/lib/quickNav/readout';
 import type { QuickNavSlot } from '@/types/quickNav';
 
 import { AppText } from '../ui/AppText';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useCachedRoute } from '@/hooks/useCachedRoute';
+import { useCachedRoute } from '@/hooks/directions/useCachedRoute';
 import { useDefaultMode } from '@/hooks/useDefaultMode';
 import { useNow } from '@/hooks/useNow';
-import { buildQuickNavReadout } from '@/lib/quickNavReadout';
+import { buildQuickNavReadout } from '@/lib/quickNav/readout';
 import { MINUTE_MS } from '@/lib/time';
 import type { Destination } from '@/types/destination';
 import type { QuickNavSlot } from '@/types/quickNav';

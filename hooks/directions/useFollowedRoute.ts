@@ -8,9 +8,9 @@ import { isOffRoute } from '@/lib/trip/progress';
 import type { RouteOption, RouteQuery, RouteSelection } from '@/types/route';
 import type { Trip } from '@/types/trip';
 
-import { type RouteState, useCachedRoute } from '../useCachedRoute';
 import { useCoarsePosition } from '../useLocation';
 import { useStores } from '../useStores';
+import { type RouteState, useCachedRoute } from './useCachedRoute';
 
 const REFRESH_INTERVALS_MS = { drive: 2 * MINUTE_MS, transit: MINUTE_MS, walk: 5 * MINUTE_MS };
 const OFF_ROUTE_REFRESH_INTERVAL_MS = 10 * SECOND_MS;

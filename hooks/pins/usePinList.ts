@@ -5,8 +5,8 @@ import { sortPins } from '@/lib/pins/sort';
 import type { Pin } from '@/types/pin';
 
 import { useCoarsePosition } from '../useLocation';
-import { usePins } from '../usePins';
 import { usePreference } from '../usePreference';
+import { usePins } from './usePins';
 import { useSearchKeyPrecomputation } from './useSearchKeyPrecomputation';
 
 // Rows would otherwise swap under the user's thumb with every jitter of the fix.

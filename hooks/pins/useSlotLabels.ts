@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { QUICK_NAV_LABELS } from '@/constants/labels';
-import { selectSlotSettings } from '@/lib/quickNav';
+import { selectSlotSettings } from '@/lib/quickNav/slots';
 
 import { useStores } from '../useStores';
 

@@ -1,12 +1,12 @@
 import { useStore } from 'zustand';
 
 import { formatCoordinates } from '@/lib/format/coordinates';
-import { selectSlotSetting } from '@/lib/quickNav';
+import { selectSlotSetting } from '@/lib/quickNav/slots';
 import type { Pin } from '@/types/pin';
 import type { QuickNavSetting, QuickNavSlot } from '@/types/quickNav';
 
 import { useAddress } from '../pins/useAddresses';
-import { usePin } from '../usePins';
+import { usePin } from '../pins/usePins';
 import { useStores } from '../useStores';
 
 /** `pin` is null for a slot that was set from the current location, or whose pin is deleted. */

@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { QUICK_NAV_LABELS } from '@/constants/labels';
 import { toPoint } from '@/lib/geo';
-import { selectSlotSetting } from '@/lib/quickNav';
+import { selectSlotSetting } from '@/lib/quickNav/slots';
 import type { Point } from '@/types/geo';
 import type { Pin } from '@/types/pin';
 import type { QuickNavSlot } from '@/types/quickNav';
 
-import { useAcquirePosition } from '../useAcquirePosition';
+import { useAcquirePosition } from '../location/useAcquirePosition';
 import { useDefaultMode } from '../useDefaultMode';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';

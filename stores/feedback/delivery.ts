@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 
+import { getBackoffMs } from '@/lib/backoff';
 import { combineSubscriptions } from '@/lib/subscriptions';
-import { getBackoffMs } from '@/lib/sync/backoff';
 import { ApiError } from '@/services/api/ApiError';
 import type { FeedbackStatus } from '@/types/feedback';
 import type { Unsubscribe } from '@/types/subscription';

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 
+import { getBackoffMs } from '@/lib/backoff';
 import { combineSubscriptions } from '@/lib/subscriptions';
-import { getBackoffMs } from '@/lib/sync/backoff';
 import { countUnsyncedRecords } from '@/lib/sync/wireRecords';
 import type { Unsubscribe } from '@/types/subscription';
 

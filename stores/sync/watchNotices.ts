@@ -1,4 +1,4 @@
-import { getBackoffMs } from '@/lib/sync/backoff';
+import { getBackoffMs } from '@/lib/backoff';
 import type { SyncService } from '@/services/sync/SyncService';
 import type { Unsubscribe } from '@/types/subscription';
 

@@ -1,7 +1,7 @@
 import { compact, debounce, maxBy } from 'es-toolkit';
 
 import { describeWriteError } from '@/lib/pins/errors';
-import { selectDefaultMode } from '@/lib/quickNav';
+import { selectDefaultMode } from '@/lib/quickNav/slots';
 import { combineSubscriptions } from '@/lib/subscriptions';
 import { buildWatchDirections } from '@/lib/watch/directions';
 import {

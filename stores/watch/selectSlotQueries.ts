@@ -1,5 +1,5 @@
 import { findLivePin } from '@/lib/pins/records';
-import { selectDefaultMode, selectSlotSettings, toSlotDestination } from '@/lib/quickNav';
+import { selectDefaultMode, selectSlotSettings, toSlotDestination } from '@/lib/quickNav/slots';
 import type { Destination } from '@/types/destination';
 import type { QuickNavSlot } from '@/types/quickNav';
 import type { TravelMode } from '@/types/travel';

@@ -1,5 +1,5 @@
 import { toPoint } from '@/lib/geo';
-import { selectDefaultMode } from '@/lib/quickNav';
+import { selectDefaultMode } from '@/lib/quickNav/slots';
 
 import { buildPin, buildPointNorth } from '../support/builders';
 import { launchStores } from '../support/launchStores';

@@ -4,8 +4,8 @@ import { toTimestamp } from '@/lib/time';
 import type { WatchMessage } from '@/lib/watch/protocol';
 import { connectWatch } from '@/stores/watch/connectWatch';
 
-import { buildPin, buildPointNorth, NOW_MS } from '../support/builders';
-import { launchStores } from '../support/launchStores';
+import { buildPin, buildPointNorth, NOW_MS } from '../../support/builders';
+import { launchStores } from '../../support/launchStores';
 
 const PIN = buildPin(buildPointNorth(800));
 const PLACE = { ...toDestination(PIN), mode: 'walk', distanceText: null } as const;

@@ -7,7 +7,7 @@ import { toWirePin } from '@/lib/sync/wireRecords';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { ApiError } from '@/services/api/ApiError';
 
-import { buildPin, NOW_MS } from '../support/builders';
+import { buildPin, NOW_MS } from '../../support/builders';
 import {
   advanceTime,
   enterText,
@@ -15,7 +15,7 @@ import {
   pressControl,
   readPins,
   renderApp,
-} from '../support/renderApp';
+} from '../../support/renderApp';
 
 async function openDevices(options?: Parameters<typeof renderApp>[0]) {
   const services = await renderApp(options);

@@ -2,7 +2,7 @@ import { describeFixWarning, isFixFresh } from '@/lib/fixQuality';
 import { canLocate } from '@/lib/locationAccess';
 import type { PositionFix } from '@/types/geo';
 
-import { useStores } from './useStores';
+import { useStores } from '../useStores';
 
 /** The caller shows `warning`, which describes an inaccurate fix. */
 type AcquiredPosition = { fix: PositionFix; warning: string | null };

@@ -10,10 +10,10 @@ import { SECOND_MS } from '@/lib/time';
 import { toRouteFailure } from '@/stores/routes/routeErrors';
 import type { RouteQuery, RouteResult } from '@/types/route';
 
-import { useIsForeground, useIsOnline } from './useEnvironment';
-import { useCoarsePosition } from './useLocation';
-import { useNow } from './useNow';
-import { useStores } from './useStores';
+import { useIsForeground, useIsOnline } from '../useEnvironment';
+import { useCoarsePosition } from '../useLocation';
+import { useNow } from '../useNow';
+import { useStores } from '../useStores';
 
 const STALENESS_CHECK_INTERVAL_MS = 15 * SECOND_MS;
 const POSITION_THRESHOLD_METERS = 25;

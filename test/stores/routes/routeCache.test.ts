@@ -8,9 +8,14 @@ import { ApiError } from '@/services/api/ApiError';
 import type { Stores } from '@/stores/createStores';
 import type { RouteQuery } from '@/types/route';
 
-import { buildPointNorth, NOW_MS } from '../support/builders';
-import { launchStores } from '../support/launchStores';
-import { buildItinerary, buildOption, buildResponse, DESTINATION } from '../support/routeBuilders';
+import { buildPointNorth, NOW_MS } from '../../support/builders';
+import { launchStores } from '../../support/launchStores';
+import {
+  buildItinerary,
+  buildOption,
+  buildResponse,
+  DESTINATION,
+} from '../../support/routeBuilders';
 
 const QUERY: RouteQuery = { destination: DESTINATION, mode: 'transit' };
 

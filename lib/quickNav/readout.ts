@@ -1,9 +1,9 @@
 import type { RouteFailure, RouteResult } from '@/types/route';
 
-import { formatAsOf } from './format/date';
-import { summarizeRouteFailure } from './routes/failures';
-import { formatArrivalTime } from './routes/summary';
-import { formatTrafficDelay } from './routes/traffic';
+import { formatAsOf } from '../format/date';
+import { summarizeRouteFailure } from '../routes/failures';
+import { formatArrivalTime } from '../routes/summary';
+import { formatTrafficDelay } from '../routes/traffic';
 
 export type QuickNavReadout = {
   etaSeconds: number | null;

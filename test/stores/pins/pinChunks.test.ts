@@ -4,7 +4,7 @@ import { createFakeStorageService } from '@/dev/fakes/createFakeStorageService';
 import type { StorageService } from '@/services/storage/StorageService';
 import { createPinStore } from '@/stores/pins/createPinStore';
 
-import { buildPin } from '../support/builders';
+import { buildPin } from '../../support/builders';
 
 // The id "a" belongs to chunk 33 and "b" to chunk 34.
 const CHUNK_KEY = 'pinward.pins.33';

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from './time';
 
 const INITIAL_BACKOFF_MS = 2 * SECOND_MS;
 const MAX_BACKOFF_MS = 5 * MINUTE_MS;

@@ -1,14 +1,14 @@
-import { buildQuickNavReadout } from '@/lib/quickNavReadout';
+import { buildQuickNavReadout } from '@/lib/quickNav/readout';
 import { MINUTE_MS } from '@/lib/time';
 import type { RouteResponse } from '@/types/route';
 
-import { NOW_MS } from '../support/builders';
+import { NOW_MS } from '../../support/builders';
 import {
   buildCachedRoute,
   buildItinerary,
   buildOption,
   buildResponse,
-} from '../support/routeBuilders';
+} from '../../support/routeBuilders';
 
 const LATER_MS = NOW_MS + 2 * MINUTE_MS;
 const CONGESTED_DRIVE = buildResponse([

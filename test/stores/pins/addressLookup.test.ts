@@ -1,8 +1,8 @@
 import { MAX_BACKFILL_COUNT } from '@/stores/pins/createAddressLookup';
 import type { Pin } from '@/types/pin';
 
-import { buildPin, buildPointNorth, NOW_MS } from '../support/builders';
-import { launchStores } from '../support/launchStores';
+import { buildPin, buildPointNorth, NOW_MS } from '../../support/builders';
+import { launchStores } from '../../support/launchStores';
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 

@@ -3,8 +3,8 @@ import { HOUR_MS } from '@/lib/time';
 import { createTripStore, type TripStore } from '@/stores/trip/createTripStore';
 import type { TripPlan } from '@/types/trip';
 
-import { buildFix, buildPointNorth, NOW_MS } from '../support/builders';
-import { buildOption, DESTINATION } from '../support/routeBuilders';
+import { buildFix, buildPointNorth, NOW_MS } from '../../support/builders';
+import { buildOption, DESTINATION } from '../../support/routeBuilders';
 
 const PLAN: TripPlan = { destination: DESTINATION, mode: 'drive', option: buildOption() };
 

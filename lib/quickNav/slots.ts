@@ -11,9 +11,9 @@ import {
 } from '@/types/quickNav';
 import type { TravelMode } from '@/types/travel';
 
-import { isSamePoint, toPoint } from './geo';
-import { findLivePin, toDestination } from './pins/records';
-import { getEarliestUpdatedAt } from './time';
+import { isSamePoint, toPoint } from '../geo';
+import { findLivePin, toDestination } from '../pins/records';
+import { getEarliestUpdatedAt } from '../time';
 
 export function selectSlotSetting(
   records: QuickNavRecords,

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { findLivePin } from '@/lib/pins/records';
 import type { Pin } from '@/types/pin';
 
-import { useStores } from './useStores';
+import { useStores } from '../useStores';
 
 export function usePins(): readonly Pin[] {
   return useStore(useStores().pins, (state) => state.pins);

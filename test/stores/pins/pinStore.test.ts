@@ -2,7 +2,7 @@ import { createFakeStorageService } from '@/dev/fakes/createFakeStorageService';
 import { PinLimitError, PinNotFoundError } from '@/lib/pins/errors';
 import { createPinStore } from '@/stores/pins/createPinStore';
 
-import { buildPin, buildPointNorth } from '../support/builders';
+import { buildPin, buildPointNorth } from '../../support/builders';
 
 async function createStoreWithPin(overrides = {}) {
   const store = createPinStore(createFakeStorageService());
