@@ -10,6 +10,7 @@ import { createNativeStorageService } from '@/services/storage/createNativeStora
 import type { StorageService } from '@/services/storage/StorageService';
 import { createHttpSyncService } from '@/services/sync/createHttpSyncService';
 
+import { createBrowserAppearanceService } from './browser/createBrowserAppearanceService';
 import { createBrowserFilesService } from './browser/createBrowserFilesService';
 import { createBrowserScreenshotService } from './browser/createBrowserScreenshotService';
 import { createBrowserSecureStorageService } from './browser/createBrowserSecureStorageService';
@@ -94,6 +95,7 @@ export function createPreviewServices(
   const client = createSwitchableClient(apiUrl, settings);
   return {
     ...fakes,
+    appearance: createBrowserAppearanceService(),
     feedback: createHttpFeedbackService(client),
     files: createBrowserFilesService(),
     MapView: recordShownRoute(createBrowserMapView(`${apiUrl}/dev/map.geojson`, fakes.location)),

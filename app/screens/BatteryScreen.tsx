@@ -28,7 +28,7 @@ export function BatteryScreen({ navigation }: ScreenProps<'Battery'>): ReactElem
       {destinationName === undefined ? (
         <Banner
           icon="check-circle"
-          iconColor="success"
+          iconColor="primary"
           title="No trip is running"
           message="Background location is off."
         />

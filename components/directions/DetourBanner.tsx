@@ -49,7 +49,7 @@ export function DetourBanner({ detour, onTake, onDismiss }: Props): ReactElement
             {title}
           </AppText>
           {detail !== '' && (
-            <AppText variant="secondary" color="onAccent" numberOfLines={2}>
+            <AppText variant="secondary" color="onAccent" numberOfLines={1}>
               {detail}
             </AppText>
           )}

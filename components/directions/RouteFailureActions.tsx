@@ -8,6 +8,7 @@ import type { RouteFailure } from '@/types/route';
 import type { TravelMode } from '@/types/travel';
 
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { TRAVEL_MODE_ICONS } from '../ui/TravelModePicker';
 
 const TRANSIT_FALLBACK_MODES = ['walk', 'drive'] as const;
@@ -34,36 +35,31 @@ export function RouteFailureActions({
   const isTransitMissing = failure === 'no_transit_route' || failure === 'no_transit_data';
   const needsAccess = failure === 'no_location' && accessAction !== null;
   const isCompassPrimary = !isTransitMissing && !needsAccess;
+  const secondaryAction = isCompassPrimary
+    ? { label: 'Try again', onPress: onRetry, isBusy: isRetrying }
+    : { label: 'Compass', onPress: onOpenCompass };
 
   return (
     <View style={tw`gap-2`}>
       {isTransitMissing && (
-        <View style={tw`flex-row flex-wrap gap-2`}>
-          {TRANSIT_FALLBACK_MODES.map((mode) => (
-            <Button
-              key={mode}
-              icon={TRAVEL_MODE_ICONS[mode]}
-              label={TRAVEL_MODE_LABELS[mode]}
-              onPress={() => onModeChange(mode)}
-              style={tw`grow`}
-            />
-          ))}
-        </View>
+        <ButtonRow
+          buttons={TRANSIT_FALLBACK_MODES.map((mode) => ({
+            icon: TRAVEL_MODE_ICONS[mode],
+            label: TRAVEL_MODE_LABELS[mode],
+            onPress: () => onModeChange(mode),
+          }))}
+        />
       )}
       {needsAccess && <Button icon="crosshairs-gps" {...accessAction} />}
       {isCompassPrimary && (
         <Button variant="accent" icon="compass" label="Use the compass" onPress={onOpenCompass} />
       )}
-      <View style={tw`flex-row flex-wrap gap-2`}>
-        <Button
-          variant="secondary"
-          style={tw`grow`}
-          {...(isCompassPrimary
-            ? { label: 'Try again', onPress: onRetry, isBusy: isRetrying }
-            : { label: 'Compass', onPress: onOpenCompass })}
-        />
-        <Button variant="secondary" label="Start in Maps" onPress={onStart} style={tw`grow`} />
-      </View>
+      <ButtonRow
+        buttons={[
+          { variant: 'secondary', ...secondaryAction },
+          { variant: 'secondary', label: 'Start in Maps', onPress: onStart },
+        ]}
+      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -14,14 +14,23 @@ type Props = { directions: Directions; selection: RouteSelection };
 export function RouteOptionPicker({ directions, selection }: Props): ReactElement | null {
   const { options, selected } = selection;
   const { tw } = useTheme();
+  const scrollRef = useRef<ScrollView>(null);
   const canChooseTime = directions.mode === 'transit' && !directions.trip;
   if (!canChooseTime && options.every((option) => option === selected)) return null;
+
+  // A followed route that traffic has slowed moves to the end of the options.
+  function revealSelectedOption(): void {
+    if (options.length > 1 && options.at(-1) === selected)
+      scrollRef.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     // The gesture handler's ScrollView scrolls inside a bottom sheet on Android; React Native's does not.
     <ScrollView
       key={directions.mode}
+      ref={scrollRef}
       horizontal
+      onContentSizeChange={revealSelectedOption}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={tw`gap-2 px-4 pb-3`}
     >

@@ -6,7 +6,6 @@ import type { TravelMode } from '@/types/travel';
 
 import { DepartureTimeButton } from '../transit/DepartureTimeButton';
 import { TripPanel } from '../trip/TripPanel';
-import { InlineMessage } from '../ui/InlineMessage';
 import { EtaModePicker } from './EtaModePicker';
 import { RefreshFailureNotice } from './RefreshFailureNotice';
 import { RouteFailureActions } from './RouteFailureActions';
@@ -67,9 +66,6 @@ export function RouteOverview({ directions, onModeChange, onOpenCompass }: Props
         />
       ) : (
         <RouteSummary directions={directions} onStart={handleStart} />
-      )}
-      {selection?.isClosed && (
-        <InlineMessage tone="error" message="A road on this route is closed." />
       )}
       {failure ? (
         <RefreshFailureNotice

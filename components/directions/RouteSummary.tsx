@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MISSING_VALUE } from '@/constants/labels';
 import type { Directions } from '@/hooks/directions/useDirections';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { usePreference } from '@/hooks/usePreference';
@@ -26,8 +25,8 @@ type EstimateProps = { directions: Directions; selection: RouteSelection };
 function EtaReadout({ directions, selection }: EstimateProps): ReactElement {
   if (selection.isClosed) {
     return (
-      <AppText aria-label="No travel time" variant="readoutMedium" color="textSecondary">
-        {MISSING_VALUE}
+      <AppText variant="readoutSmall" color="error">
+        Route closed
       </AppText>
     );
   }
@@ -40,12 +39,12 @@ function EtaReadout({ directions, selection }: EstimateProps): ReactElement {
   );
 }
 
-function EtaCaption({ directions, selection }: EstimateProps): ReactElement | null {
+function EtaCaption({ directions, selection }: EstimateProps): ReactElement {
   const { mode, route, isStale, nowMs } = directions;
   const { selected, isClosed } = selection;
   const { tw } = useTheme();
   const [unitSystem] = usePreference('unitSystem');
-  if (isClosed) return null;
+  if (isClosed) return <StatusLabel text="Choose another way round" color="textSecondary" />;
 
   const summary =
     mode === 'transit'

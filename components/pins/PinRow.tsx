@@ -64,8 +64,8 @@ export const PinRow = memo(function PinRow({
             <IconTile {...PIN_TYPE_STYLES[pin.type]} />
             <View style={tw.style('flex-1', !isNarrow && 'flex-row items-center gap-3')}>
               <View style={tw.style(!isNarrow && 'flex-1')}>
-                <View style={tw`flex-row items-center gap-1.5`}>
-                  <AppText variant="rowTitle" numberOfLines={isNarrow ? 2 : 1} style={tw`shrink`}>
+                <View style={tw`flex-row flex-wrap items-center gap-x-1.5`}>
+                  <AppText variant="rowTitle" numberOfLines={2} style={tw`shrink`}>
                     {pin.name}
                   </AppText>
                   {slotLabels.map((label) => (

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { usePreference } from '@/hooks/usePreference';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
@@ -23,6 +24,7 @@ export function PinSortButton(): ReactElement {
   const { tw } = useTheme();
   const [sortOrder, setSortOrder] = usePreference('pinSortOrder');
   const [isOpen, setIsOpen] = useState(false);
+  const hasLargeText = useIsNarrowLayout(260);
   const hasFix = useStore(useStores().location, ({ fix }) => fix !== null);
   const { label } = SORT_OPTIONS[sortOrder === 'distance' && !hasFix ? 'recent' : sortOrder];
   return (
@@ -33,7 +35,7 @@ export function PinSortButton(): ReactElement {
         style={tw`flex-row items-center gap-1.5 rounded-control border border-border bg-surface px-3`}
       >
         <Icon name="swap-vertical" size={18} />
-        <AppText variant="control">{label}</AppText>
+        {!hasLargeText && <AppText variant="control">{label}</AppText>}
       </Touchable>
       {isOpen ? (
         <Sheet title="Sort by" onClose={() => setIsOpen(false)}>

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { FONT_FAMILIES } from '@/constants/typography';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 type Props = {
+  /** Also replaces `placeholder` with large text. */
   label: string;
   placeholder: string;
   value: string;
@@ -16,13 +18,14 @@ type Props = {
 
 export function SearchField({ label, placeholder, value, onChange }: Props): ReactElement {
   const { colors, colorScheme, tw } = useTheme();
+  const hasLargeText = useIsNarrowLayout(320);
   return (
     <View style={tw`flex-row items-center rounded-control border border-border bg-surface pl-3`}>
       <Icon name="magnify" color="textSecondary" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={hasLargeText ? label : placeholder}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={colorScheme}
         cursorColor={colors.primary}

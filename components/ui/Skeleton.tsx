@@ -18,7 +18,7 @@ export function Skeleton({ width, height }: Props): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
-      style={[tw`rounded-control bg-surfaceInset`, { width, height }, !isMotionReduced && PULSE]}
+      style={[tw`rounded-control bg-border/60`, { width, height }, !isMotionReduced && PULSE]}
     />
   );
 }

@@ -10,7 +10,7 @@ function emulateMaxFontScale(): void {
   const renderText = component.render;
   component.render = (props, ref) => {
     const maxFontScale = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
-    const style = { '--max-font-scale': maxFontScale } as TextStyle;
+    const style = { '--max-font-scale': maxFontScale?.toString() } as TextStyle;
     return renderText({ ...props, style: [props.style, style] }, ref);
   };
 }

@@ -16,12 +16,12 @@
 }
 
 /* The system text size. Text without a maxFontSizeMultiplier, such as an icon, keeps its size. */
-div[dir='auto'] {
+[dir='auto'] {
   zoom: min(var(--font-scale), var(--max-font-scale, 1));
 }
 
 /* As on a phone, a smaller nested text does not make its line taller. */
-div[dir='auto'] > span {
+[dir='auto'] > span {
   line-height: 0 !important;
 }
 
@@ -33,5 +33,6 @@ div[dir='auto'] > span {
 input,
 textarea {
   outline: none;
-  zoom: var(--font-scale);
+  /* Scales the text but not the padding. Barlow's x-height is 0.506 em. */
+  font-size-adjust: calc(0.506 * var(--font-scale));
 }

@@ -98,7 +98,7 @@ export function buildMapStyle(
         },
         paint: { 'text-color': colors.label, 'text-halo-color': colors.land, 'text-halo-width': 1 },
       },
-      ...buildEdgeLayers(colors),
+      ...buildEdgeLayers(colors.land),
       ...lines.map(buildRouteLayer),
     ],
   };

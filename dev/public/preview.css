@@ -59,8 +59,8 @@ iframe {
 .status-bar,
 .home-indicator {
   position: absolute;
-  color: white;
-  mix-blend-mode: difference;
+  color: light-dark(#1c2217, #eceae1);
+  color-scheme: var(--app-color-scheme, light dark);
   pointer-events: none;
 }
 

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import type { ThemeColors } from '@/constants/theme';
 import type { MapLine } from '@/types/map';
 import type { RouteOption, RouteSelection } from '@/types/route';
@@ -44,7 +46,7 @@ function buildStreetLines(option: RouteOption, isStale: boolean, colors: ThemeCo
   ];
 }
 
-/** The selected option above the other ones. Other transit itineraries are not drawn. */
+/** In drawing order: alternatives, the detour, the selected option. Transit draws only the last. */
 export function buildRouteLines(
   { options, selected, isClosed }: RouteSelection,
   colors: ThemeColors,
@@ -52,16 +54,13 @@ export function buildRouteLines(
 ): MapLine[] {
   if (selected.legs.length > 0) return buildLegLines(selected, colors);
 
-  const otherLines = options.flatMap((option, index) =>
-    option === selected
-      ? []
-      : {
-          id: getOptionLineId(index),
-          points: decodeGeometry(option.geometry),
-          color: option === detourOption ? colors.accent : `${colors.textSecondary}80`,
-          width: LINE_WIDTH,
-        },
-  );
+  const otherOptions = options.filter((option) => option !== selected);
+  const otherLines = sortBy(otherOptions, [(option) => option === detourOption]).map((option) => ({
+    id: getOptionLineId(options.indexOf(option)),
+    points: decodeGeometry(option.geometry),
+    color: option === detourOption ? colors.accent : colors.alternativeRoute,
+    width: LINE_WIDTH,
+  }));
   if (!isClosed) return [...otherLines, ...buildStreetLines(selected, isStale, colors)];
 
   const points = decodeGeometry(selected.geometry);

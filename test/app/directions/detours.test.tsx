@@ -70,7 +70,7 @@ it('offers a dismissed detour again only for a closure', async () => {
   getRoute.mockResolvedValue(CLOSED_RESPONSE);
   await advanceTime(REFRESH_MS);
   expect(screen.getByText('Road closed ahead')).toBeVisible();
-  expect(screen.getByLabelText('No travel time')).toBeVisible();
+  expect(screen.getByText('Route closed')).toBeVisible();
 });
 
 it('keeps a detour dismissed when Directions is reopened during the trip', async () => {

@@ -48,3 +48,12 @@ it('draws a congested stretch with both of its ends', () => {
 it('draws no congestion on a stale route', () => {
   expect(buildCongestionLines(true)).toEqual([]);
 });
+
+it('draws the detour above the other alternatives', () => {
+  const [detourOption, alternative, selected] = [buildOption(), buildOption(), buildOption()];
+  const selection = { options: [detourOption, alternative, selected], selected, isClosed: false };
+
+  const lines = buildRouteLines(selection, THEME_COLORS.light, { detourOption });
+
+  expect(lines.map(({ id }) => id)).toEqual(['option-1', 'option-0', 'route-casing', 'route']);
+});
