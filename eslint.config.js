@@ -51,6 +51,9 @@ const UNSAFE_JSX = [
   },
 ];
 
+// TypeScript, Jest and the browser preview all accept it.
+const MISSING_IN_HERMES = { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' };
+
 module.exports = defineConfig([
   globalIgnores([
     '**/.expo/',
@@ -96,6 +99,10 @@ module.exports = defineConfig([
   {
     files: LAYERS.map((layer) => `${layer}/**/*.tsx`),
     rules: { 'no-restricted-syntax': ['error', ...UNSAFE_JSX] },
+  },
+  {
+    files: LAYERS.map((layer) => `${layer}/**`),
+    rules: { 'no-restricted-properties': ['error', MISSING_IN_HERMES] },
   },
   restrictImports(['index.ts', 'app.config.ts', 'constants/**', 'types/**'], [DEVELOPMENT_IMPORTS]),
   ...LAYERS.map(restrictLayer),
