@@ -6,6 +6,7 @@ import {
 } from 'react-native-watch-connectivity';
 
 import { createBufferedEmitter } from '@/lib/createBufferedEmitter';
+import { combineSubscriptions } from '@/lib/subscriptions';
 
 import type { IncomingMessage, WatchService, WatchStatus } from './WatchService';
 
@@ -42,7 +43,7 @@ export function createNativeWatchService(): WatchService | null {
         watchEvents.on('reachability', reportStatus),
       ];
       reportStatus();
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      return combineSubscriptions(subscriptions);
     },
   };
 }
