@@ -10,7 +10,7 @@
       0   500  1000 1500 2000 2500 3000             3500
 
 The avenues are First to Seventh; Second Avenue is one-way northbound. Garden Path, a footway, runs
-diagonally from (1000, 0) to (1500, 300).
+diagonally from (1000, 0) to (1500, 300). Depot Tunnel is a dead end from (1500, 1100) eastward.
 """
 
 import math
@@ -39,6 +39,7 @@ def build_town():
     town.add_way([(-100, 950), (3100, 950)], {"waterway": "river", "name": "Long River"})
     add_street(town, (0, 900), (0, 1000), "Old Bridge", bridge="yes")
     add_street(town, (1000, 0), (1500, 300), "Garden Path", highway="footway")
+    add_street(town, (1500, 1100), (2500, 1100), "Depot Tunnel", tunnel="yes")
     return town
 
 

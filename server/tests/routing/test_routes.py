@@ -60,6 +60,13 @@ def test_roundabout_step_names_the_exit(client, destination, expected_exit):
     assert expected_exit in step["instruction"]
 
 
+@pytest.mark.parametrize("mode", ["drive", "walk"])
+def test_route_to_a_point_above_a_tunnel_ends_on_the_surface(client, mode):
+    route = post_route(client, (1000, 1000), (2400, 1095), mode).json()
+
+    assert route["via"] == "North Quay"
+
+
 def test_alternatives_are_sorted_by_eta(client):
     route = post_route(client, (0, 420), (3000, 420), "drive").json()
 

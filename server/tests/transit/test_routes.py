@@ -115,7 +115,7 @@ def test_ride_spans_a_clock_change(client, clock, import_feeds):
         ({"origin": (400, 300), "destination": (600, 300)}, "no_transit_route"),
         ({"destination": "A"}, "no_transit_route"),
         ({"departAt": "2027-01-08T01:00:00+02:00"}, "no_transit_route"),
-        ({"departAt": "2020-01-01T00:00:00+14:00"}, "no_transit_route"),
+        ({"departAt": "2020-01-01T00:00:00+14:00"}, "no_transit_data"),
         ({"departAt": "2090-12-31T23:59:59-12:00"}, "no_transit_data"),
         ({"origin": (4000, 1300)}, "outside_coverage"),
     ],
@@ -159,3 +159,11 @@ def test_request_uses_the_search_that_was_compiled_at_startup(client, import_fee
     request_route(client)
 
     assert search_rides.signatures == [compiled_signature]
+
+
+def test_last_walk_to_a_point_above_a_tunnel_stays_on_the_surface(client, import_feeds):
+    import_feeds(build_feed("A 08:10, NorthQuay 08:16"))
+
+    route = request_route(client, destination=(2400, 1095))
+
+    assert route["legs"][-1]["distanceMeters"] == pytest.approx(695, abs=5)

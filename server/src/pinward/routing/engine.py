@@ -16,6 +16,8 @@ type ValhallaRequest = dict[str, Any]
 ALTERNATIVE_COUNT = 2
 # A drive can end short of its destination. A long gap at the end of a walk is likely to be water.
 MAIN_NETWORK_SNAP_METERS: dict[Costing, int] = {"auto": MAX_SNAP_DISTANCE_METERS, "pedestrian": 100}
+# In a city center, the way nearest to a position is often a tunnel below it.
+SURFACE_FILTER = {"exclude_tunnel": True, "exclude_ferry": True}
 CODE_BY_VALHALLA_ERROR: dict[int, ErrorCode] = {
     154: "no_route",  # The distance exceeds the costing's limit.
     170: "no_route",  # The locations are in unconnected tiles.
@@ -52,7 +54,7 @@ class Trip(TypedDict):
 
 
 def build_location(point: Point) -> ValhallaRequest:
-    return {"lat": point.lat, "lon": point.lon}
+    return {"lat": point.lat, "lon": point.lon, "search_filter": SURFACE_FILTER}
 
 
 def build_route_request(origin: Point, destination: Point, costing: Costing) -> ValhallaRequest:

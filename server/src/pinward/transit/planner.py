@@ -4,10 +4,9 @@ from dataclasses import dataclass
 from functools import cached_property, partial
 
 from pinward.geometry import Points, measure_distances
-from pinward.regions.valhalla_config import MAX_SNAP_DISTANCE_METERS
 from pinward.transit.nearby_stops import NearbyStops
 from pinward.transit.search.interface import Journey, JourneySearch
-from pinward.transit.walks import WALK_METERS_PER_SECOND, Walk, WalkRouter
+from pinward.transit.walks import ENDPOINT_SNAP, WALK_METERS_PER_SECOND, Walk, WalkRouter
 
 MAX_ITINERARIES = 3
 MAX_DEPARTURE_SEARCHES = 5
@@ -50,7 +49,7 @@ class ItineraryPlanner:
         self._search = search
         self._straight_meters = float(measure_distances(origin, destination))
         radius = min(self._straight_meters, MAX_STOP_DISTANCE_METERS)
-        snap = MAX_SNAP_DISTANCE_METERS
+        snap = ENDPOINT_SNAP
         self._access = NearbyStops(
             stop_points, origin, radius, lambda stop: router.find_walk(origin, stop, snap)
         )
@@ -58,7 +57,7 @@ class ItineraryPlanner:
             stop_points,
             destination,
             radius,
-            lambda stop: router.find_walk(stop, destination, end_snap_meters=snap),
+            lambda stop: router.find_walk(stop, destination, end_snap=snap),
         )
         self._find_direct_walk = partial(router.find_walk, origin, destination, snap, snap)
 

@@ -8,7 +8,6 @@ import numpy as np
 from pinward.errors import ApiError
 from pinward.regions.region import Region
 from pinward.regions.registry import RegionRegistry
-from pinward.regions.valhalla_config import MAX_SNAP_DISTANCE_METERS
 from pinward.routing.parsing import build_route_response
 from pinward.routing.schemas import RouteRequest, RouteResponse
 from pinward.transit.departures import list_departures
@@ -17,7 +16,7 @@ from pinward.transit.planner import ItineraryPlanner
 from pinward.transit.schemas import StopDepartures
 from pinward.transit.stop_ids import decode_stop_id
 from pinward.transit.store import get_transit_store
-from pinward.transit.walks import WalkRouter
+from pinward.transit.walks import ENDPOINT_SNAP, WalkRouter
 
 
 def plan_transit_route(region: Region, request: RouteRequest, now: datetime) -> RouteResponse:
@@ -34,10 +33,10 @@ def plan_transit_route(region: Region, request: RouteRequest, now: datetime) -> 
         return build_route_response(
             [formatter.format_itinerary(itinerary, requested_time) for itinerary in itineraries]
         )
-    if not all(router.is_near_street(point, MAX_SNAP_DISTANCE_METERS) for point in ends):
+    if not all(router.is_near_street(point, ENDPOINT_SNAP) for point in ends):
         raise ApiError("outside_coverage", "`from` or `to` is too far from a street")
-    if all(feed.is_expired(requested_time) for feed in store.timetable.catalog.feeds):
-        raise ApiError("no_transit_data", f"The timetable of region {region.name!r} has expired")
+    if not any(feed.is_in_effect(requested_time) for feed in store.timetable.catalog.feeds):
+        raise ApiError("no_transit_data", f"No feed of region {region.name!r} covers that date")
     raise ApiError("no_transit_route", "No itinerary in the next 24 hours improves on walking")
 
 

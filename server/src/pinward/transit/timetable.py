@@ -36,6 +36,10 @@ class Feed:
         day_after = convert_date_to_day(self.last_date) + 1
         return unix_time >= get_service_day_start(day_after, self.time_zone)
 
+    def is_in_effect(self, unix_time: int) -> bool:
+        start_time = get_service_day_start(convert_date_to_day(self.first_date), self.time_zone)
+        return start_time <= unix_time and not self.is_expired(unix_time)
+
 
 @dataclass(frozen=True, slots=True)
 class Stop:

@@ -7,11 +7,18 @@ import numpy as np
 from pinward.errors import ApiError
 from pinward.geometry import Points, decode_polyline, measure_path
 from pinward.regions.region import Region
-from pinward.routing.engine import ValhallaRequest, request_trips
+from pinward.regions.valhalla_config import MAX_SNAP_DISTANCE_METERS
+from pinward.routing.engine import SURFACE_FILTER, ValhallaRequest, request_trips
 
 WALK_METERS_PER_SECOND = 5.1 / 3.6
 """Valhalla's default walking speed."""
-MAX_STOP_SNAP_METERS = 100
+ENDPOINT_SNAP: ValhallaRequest = {
+    "search_cutoff": MAX_SNAP_DISTANCE_METERS,
+    "search_filter": SURFACE_FILTER,
+}
+"""How a request's origin or destination joins the streets."""
+STOP_SNAP: ValhallaRequest = {"search_cutoff": 100, "search_filter": {"exclude_ferry": True}}
+"""How a stop, which can be underground, joins the streets."""
 MAX_UNMAPPED_WALK_METERS = 50
 MIN_REACHABLE_NODES = 100
 """Valhalla's default of 50 snaps to enclosed footways, such as those of a shopping mall."""
@@ -26,8 +33,8 @@ class WalkRouter:
     def __init__(self, region: Region) -> None:
         self._region = region
 
-    def is_near_street(self, point: Points, snap_meters: int = MAX_STOP_SNAP_METERS) -> bool:
-        request = {"locations": [_build_location(point, snap_meters)], "costing": "pedestrian"}
+    def is_near_street(self, point: Points, snap: ValhallaRequest = STOP_SNAP) -> bool:
+        request = {"locations": [_build_location(point, snap)], "costing": "pedestrian"}
         # Valhalla's bindings do not type the JSON response.
         response: Any = self._region.get_actor().locate(request)
         return bool(response[0]["edges"])
@@ -36,14 +43,14 @@ class WalkRouter:
         self,
         start: Points,
         end: Points,
-        start_snap_meters: int = MAX_STOP_SNAP_METERS,
-        end_snap_meters: int = MAX_STOP_SNAP_METERS,
+        start_snap: ValhallaRequest = STOP_SNAP,
+        end_snap: ValhallaRequest = STOP_SNAP,
     ) -> Walk | None:
         """Return None if an end is too far from a street, or if no street connects the ends."""
         request = {
             "locations": [
-                _build_location(start, start_snap_meters),
-                _build_location(end, end_snap_meters),
+                _build_location(start, start_snap),
+                _build_location(end, end_snap),
             ],
             "costing": "pedestrian",
             "costing_options": {"pedestrian": {"use_ferry": 0}},
@@ -71,12 +78,6 @@ def _find_unmapped_walk(start: Points, end: Points) -> Walk | None:
     return Walk(round(meters / WALK_METERS_PER_SECOND), path)
 
 
-def _build_location(point: Points, snap_meters: int) -> ValhallaRequest:
+def _build_location(point: Points, snap: ValhallaRequest) -> ValhallaRequest:
     lat, lon = point.tolist()
-    return {
-        "lat": lat,
-        "lon": lon,
-        "search_cutoff": snap_meters,
-        "minimum_reachability": MIN_REACHABLE_NODES,
-        "search_filter": {"exclude_ferry": True},
-    }
+    return {"lat": lat, "lon": lon, "minimum_reachability": MIN_REACHABLE_NODES, **snap}
