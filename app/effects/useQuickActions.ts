@@ -14,7 +14,10 @@ import { SECOND_MS } from '@/lib/time';
 import { useRootNavigation } from '../navigation/useRootNavigation';
 
 const PROGRESS_DELAY_MS = 2 * SECOND_MS;
-const PROGRESS_TOAST = { message: 'Keep Pinward open until it finds your position.' };
+const PROGRESS_TOAST = {
+  message: 'Keep Pinward open until it finds your position.',
+  tone: 'info',
+} as const;
 
 /** Publishes the app icon's quick actions, and performs each invocation once. */
 export function useQuickActions(): void {
@@ -26,6 +29,13 @@ export function useQuickActions(): void {
   const savePin = useSavePin();
   useQuickActionItems();
 
+  function dismissProgressToast(): void {
+    const toast = toasts
+      .getState()
+      .toasts.find(({ message }) => message === PROGRESS_TOAST.message);
+    if (toast) toasts.dismissToast(toast.id);
+  }
+
   async function saveCurrentPosition(): Promise<void> {
     // The invocation can precede the foreground event, which would refresh the access.
     await location.refreshAccess();
@@ -34,6 +44,7 @@ export function useQuickActions(): void {
     const progressTimer = setTimeout(() => toasts.showToast(PROGRESS_TOAST), PROGRESS_DELAY_MS);
     const position = await acquirePosition();
     clearTimeout(progressTimer);
+    dismissProgressToast();
     if (!position) return;
     const edit = buildPinEdit({ type: 'other', name: '', note: '' }, position.fix, null);
     const { id: pinId } = await savePin(edit, null);
