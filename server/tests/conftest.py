@@ -10,18 +10,22 @@ import socket
 from contextlib import closing
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import partial
 from zoneinfo import ZoneInfo
 
 import pytest
 from fastapi.testclient import TestClient
 from redis import Redis
+from typer.testing import CliRunner
 
 from dev.database import create_temporary_database
+from dev.processes import build_environment
+from pinward import cli
 from pinward.app import create_app
 from pinward.database import Base, create_database_engine
 from pinward.regions.importer import RegionInput, import_region
 from pinward.regions.registry import RegionRegistry
-from pinward.resources import create_resources
+from pinward.resources import create_resources, load_resources
 from pinward.settings import Settings
 from tests.feeds.feed_server import run_feed_server
 from tests.town import build_town
@@ -129,6 +133,32 @@ def app(resources):
 def client(app):
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def process_environment(settings, clock, engine, monkeypatch):
+    """Make load_resources(), which commands and tasks call, use the test's settings and clock."""
+    for variable, value in (build_environment(settings) | {"COLUMNS": "200"}).items():
+        monkeypatch.setenv(variable, value)
+    monkeypatch.setattr(
+        "pinward.resources.create_resources", partial(create_resources, clock=clock)
+    )
+    yield
+    load_resources.cache_clear()
+
+
+@pytest.fixture
+def run_command(process_environment):
+    return partial(CliRunner().invoke, cli.app, catch_exceptions=False)
+
+
+@pytest.fixture
+def import_osm(resources):
+    def import_osm(osm_path, name="town", time_zone="Europe/Helsinki", **options):
+        region_input = RegionInput(name, osm_path, ZoneInfo(time_zone), **options)
+        return import_region(resources, region_input, report_progress=print)
+
+    return import_osm
 
 
 @pytest.fixture

@@ -6,6 +6,9 @@ from typing import Literal
 
 from pydantic import EmailStr, Field, PositiveInt, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from redis import ConnectionPool
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 ENVIRONMENT_PREFIX = "PINWARD_"
 
@@ -21,6 +24,15 @@ class DatabaseSettings(BaseSettings):
     )
 
     database_url: str = Field(validation_alias="DATABASE_URL", pattern=r"^postgres")
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, url: str) -> str:
+        try:
+            make_url(url)
+        except ArgumentError as error:
+            raise ValueError("must be postgresql://user:password@host:port/name") from error
+        return url
 
 
 class Settings(DatabaseSettings):
@@ -41,6 +53,15 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr = SecretStr("")
     feedback_sender: EmailStr | None = None
     feedback_recipient: EmailStr | None = None
+
+    @field_validator("redis_url")
+    @classmethod
+    def check_redis_url(cls, url: str) -> str:
+        try:
+            ConnectionPool.from_url(url)
+        except ValueError as error:
+            raise ValueError("must be redis://user:password@host:port/index") from error
+        return url
 
     @field_validator("feedback_sender", "feedback_recipient")
     @classmethod

@@ -1,7 +1,9 @@
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import make_url
 
 from pinward.app import create_app
+from pinward.resources import create_resources
 
 
 def test_server_without_regions_is_healthy(client):
@@ -25,3 +27,11 @@ def test_health_names_the_service_that_is_down(request, service):
         health = client.get("/health").json()
 
     assert (health["status"], health[service]) == ("degraded", "down")
+
+
+def test_database_that_is_not_migrated_is_down(settings, redis_client):
+    url = make_url(settings.database_url).update_query_dict({"options": "-c search_path=empty"})
+    settings.database_url = url.render_as_string(hide_password=False)
+
+    with TestClient(create_app(create_resources(settings))) as client:
+        assert client.get("/health").json()["database"] == "down"

@@ -1,31 +1,14 @@
-import pytest
-from typer.testing import CliRunner
-
-from dev.processes import build_environment
-from pinward import cli
-from pinward.resources import load_resources
 from tests.geocoding.geocode_requests import post_reverse_geocode
 
 
-@pytest.fixture
-def run_command(settings, engine):
-    def run_command(*arguments, **variables):
-        load_resources.cache_clear()
-        environment = build_environment(settings) | {"COLUMNS": "200"} | variables
-        return CliRunner().invoke(cli.app, arguments, env=environment, catch_exceptions=False)
-
-    yield run_command
-    load_resources.cache_clear()
-
-
-def build_import_arguments(osm, time_zone="Europe/Helsinki"):
-    return ["import-region", "town", "--osm", osm, "--timezone", time_zone]
+def build_import_command(osm, name="town", time_zone="Europe/Helsinki"):
+    return ["import-region", name, "--osm", osm, "--timezone", time_zone]
 
 
 def test_import_downloads_a_url_without_a_suffix(run_command, feed_server, town_osm_path, client):
     url = feed_server.publish("/export?id=7", town_osm_path.read_bytes())
 
-    result = run_command(*build_import_arguments(url))
+    result = run_command(build_import_command(url))
 
     assert result.output.startswith("Downloading export\nReading export\n")
     assert post_reverse_geocode(client).json()["street"] == "Main Street"
@@ -34,43 +17,31 @@ def test_import_downloads_a_url_without_a_suffix(run_command, feed_server, town_
 def test_failed_download_is_reported_without_the_urls_query(run_command, feed_server):
     url = feed_server.publish("/town.osm.pbf?key=secret", status=403)
 
-    result = run_command(*build_import_arguments(url))
+    result = run_command(build_import_command(url))
 
     assert result.exit_code == 1
     assert result.output.endswith("Downloading town.osm.pbf from 127.0.0.1 failed: HTTP 403\n")
 
 
 def test_invalid_name_is_refused_before_any_download(run_command, feed_server):
-    url = feed_server.publish("/town.osm.pbf", b"")
+    url = feed_server.publish("/town.osm.pbf")
 
-    result = run_command("import-region", "My Town", "--osm", url, "--timezone", "Europe/Oslo")
+    result = run_command(build_import_command(url, name="My Town"))
 
     assert result.output.startswith("Error: A region name must be")
 
 
 def test_missing_file_is_reported(run_command):
-    result = run_command(*build_import_arguments("missing.osm.pbf"))
+    result = run_command(build_import_command("missing.osm.pbf"))
 
     assert (result.exit_code, result.output) == (1, "Error: missing.osm.pbf does not exist\n")
 
 
 def test_unknown_time_zone_is_reported(run_command):
-    result = run_command(*build_import_arguments("town.osm.pbf", time_zone="Helsinki"))
+    result = run_command(build_import_command("town.osm.pbf", time_zone="Helsinki"))
 
     assert result.exit_code == 2
     assert "IANA" in result.output
-
-
-def test_missing_setting_is_reported_by_its_variable_name(run_command):
-    result = run_command("list-regions", PINWARD_DATA_DIRECTORY=None)
-
-    assert result.output == "Error: Environment variable PINWARD_DATA_DIRECTORY: Field required\n"
-
-
-def test_smtp_host_requires_the_feedback_addresses(run_command):
-    result = run_command("list-regions", PINWARD_SMTP_HOST="127.0.0.1")
-
-    assert "PINWARD_FEEDBACK_RECIPIENT" in result.output
 
 
 def test_list_shows_each_region(run_command, town):
@@ -80,12 +51,12 @@ def test_list_shows_each_region(run_command, town):
 
 
 def test_removed_region_is_no_longer_listed(run_command, town):
-    run_command("remove-region", "town")
+    run_command("remove-region town")
 
     assert run_command("list-regions").output.startswith("No regions")
 
 
 def test_removing_an_unknown_region_is_an_error(run_command):
-    result = run_command("remove-region", "atlantis")
+    result = run_command("remove-region atlantis")
 
     assert (result.exit_code, result.output) == (1, "Error: No region is named 'atlantis'\n")

@@ -6,6 +6,7 @@ from redis import Redis, RedisError
 from sqlalchemy import Engine, select
 from sqlalchemy.exc import SQLAlchemyError
 
+from pinward.database import Base
 from pinward.health.schemas import Health, RegionHealth, ServiceState
 from pinward.regions.region import Region
 from pinward.resources import Resources
@@ -46,9 +47,11 @@ def probe_redis(redis: Redis) -> ServiceState:
 
 
 def _probe_database(engine: Engine) -> ServiceState:
+    """Name every column, so that a database that is not migrated counts as down."""
+    query = select(*(select(table).limit(0).exists() for table in Base.metadata.sorted_tables))
     try:
         with engine.connect() as connection:
-            connection.execute(select(1))
+            connection.execute(query)
     except SQLAlchemyError:
         return "down"
     return "up"
