@@ -2,7 +2,6 @@ from unittest.mock import patch
 
 import pytest
 
-from pinward.regions.importer import RegionInput, import_region
 from pinward.traffic.archive import write_archive
 from pinward.traffic.service import refresh_source
 from tests.traffic.geojson_builders import (
@@ -103,14 +102,14 @@ def test_failed_poll_keeps_data_that_is_still_fresh(request_drive, apply_speeds,
 
 
 def test_replaced_region_has_no_traffic_until_next_poll(
-    request_drive, apply_speeds, resources, town, town_osm_path
+    request_drive, apply_speeds, import_osm, clock, town_osm_path
 ):
     apply_speeds(build_speed(30))
     expected = request_drive()["traffic"]
 
-    region = import_region(resources, RegionInput("town", town_osm_path, town.time_zone), print)
+    region = import_osm(town_osm_path)
     traffic_after_import = request_drive()["traffic"]
-    refresh_source(region, "geojson", resources.clock())
+    refresh_source(region, "geojson", clock())
 
     assert traffic_after_import is None
     assert request_drive()["traffic"] == expected

@@ -1,20 +1,14 @@
 import pytest
-from typer.testing import CliRunner
 
-from pinward.cli import app
-from pinward.files import lock_directory
 from pinward.traffic.sources import open_source_store
 from pinward.traffic.status import load_status
 from pinward.traffic.tasks import refresh_traffic
 from tests.traffic.geojson_builders import build_speed, build_work_zone, encode_features
 
-ADD_COMMAND = "add town city --format geojson --speed-field speed --speed-unit kph --url"
+ADD_COMMAND = "traffic add town city --format geojson --speed-field speed --speed-unit kph --url"
 
 
-@pytest.fixture(autouse=True)
-def use_test_resources(town, resources, monkeypatch):
-    for module in ["feeds.arguments", "traffic.commands", "traffic.tasks"]:
-        monkeypatch.setattr(f"pinward.{module}.load_resources", lambda: resources)
+pytestmark = pytest.mark.usefixtures("town", "process_environment")
 
 
 @pytest.fixture
@@ -23,11 +17,7 @@ def feed_url(feed_server):
     return feed_server.publish("/speeds", encode_features(build_speed(30), off_road_speed))
 
 
-def run_command(arguments):
-    return CliRunner().invoke(app, f"traffic {arguments}", env={"COLUMNS": "200"})
-
-
-def test_add_reports_records_that_cannot_be_located(feed_url):
+def test_add_reports_records_that_cannot_be_located(run_command, feed_url):
     assert run_command(f"{ADD_COMMAND} {feed_url}").output.splitlines() == [
         "city: live, 0 s old",
         "  1 located",
@@ -35,40 +25,42 @@ def test_add_reports_records_that_cannot_be_located(feed_url):
     ]
 
 
-def test_add_keeps_no_source_that_cannot_be_read(feed_server):
+def test_add_keeps_no_source_that_cannot_be_read(run_command, feed_server):
     result = run_command(f"{ADD_COMMAND} {feed_server.publish('/speeds', status=404)}")
 
     assert (result.exit_code, result.output) == (1, "Error: 127.0.0.1 answered HTTP 404\n")
-    assert run_command("list town").output.startswith("No sources")
+    assert run_command("traffic list town").output.startswith("No sources")
 
 
-def test_add_does_not_overwrite_source(feed_url):
+def test_add_does_not_overwrite_source(run_command, feed_url):
     run_command(f"{ADD_COMMAND} {feed_url}")
 
-    assert "already has a traffic source" in run_command(f"{ADD_COMMAND} {feed_url}").output
+    assert "already has a source" in run_command(f"{ADD_COMMAND} {feed_url}").output
 
 
 @pytest.mark.parametrize("options", ["geojson", "datex2", "wzdx --interval 400"])
-def test_add_refuses_inconsistent_options(feed_url, feed_server, options):
-    result = run_command(f"add town city --url {feed_url} --format {options}")
+def test_add_refuses_inconsistent_options(run_command, feed_url, feed_server, options):
+    result = run_command(f"traffic add town city --url {feed_url} --format {options}")
 
     assert (result.exit_code, feed_server.request_headers) == (2, [])
 
 
-def test_remove_restores_free_flow(feed_url, request_drive):
+def test_remove_restores_free_flow(run_command, feed_url, request_drive):
     free_flow_route = request_drive()
     run_command(f"{ADD_COMMAND} {feed_url}")
 
-    result = run_command("remove town city")
+    result = run_command("traffic remove town city")
 
     assert (result.exit_code, request_drive()) == (0, free_flow_route)
 
 
-def test_refresh_reports_failed_poll(feed_url, feed_server):
+def test_refresh_reports_failed_poll(run_command, feed_url, feed_server):
     run_command(f"{ADD_COMMAND} {feed_url}")
     feed_server.publish("/speeds", status=503)
 
-    assert "last poll failed: 127.0.0.1 answered HTTP 503" in run_command("refresh town").output
+    result = run_command("traffic refresh town")
+
+    assert "last poll failed: 127.0.0.1 answered HTTP 503" in result.output
 
 
 @pytest.mark.parametrize(("seconds", "request_count"), [(45, 1), (60, 2)])
@@ -87,7 +79,7 @@ def test_task_skips_source_that_is_being_polled(apply_speeds, feed_server, clock
     apply_speeds()
     clock.advance(seconds=60)
 
-    with lock_directory(open_source_store(town).get_directory("geojson")):
+    with open_source_store(town).lock_source("geojson"):
         refresh_traffic()
 
     assert len(feed_server.request_headers) == 1

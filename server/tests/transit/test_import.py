@@ -2,22 +2,20 @@ import pytest
 
 from dev.gtfs_archive import write_gtfs_archive
 from pinward.errors import DataImportError
-from pinward.regions.importer import RegionInput, import_region
-from tests.transit.feed_builder import CALENDAR_HEADER, TIME_ZONE, build_feed
+from tests.transit.feed_builder import CALENDAR_HEADER, build_feed
 from tests.transit.transit_requests import request_route, summarize_rides
 
 EXPIRED_CALENDAR = CALENDAR_HEADER + "daily,1,1,1,1,1,1,1,20260101,20270107"
 
 
 def test_broken_feed_leaves_the_old_timetable_serving(
-    client, resources, import_feeds, town_osm_path, tmp_path
+    client, import_osm, import_feeds, town_osm_path, tmp_path
 ):
     import_feeds(build_feed())
     broken_path = write_gtfs_archive(tmp_path / "broken.zip", build_feed("A 8.15, D 08:20"))
-    region_input = RegionInput("town", town_osm_path, TIME_ZONE, gtfs_paths=[broken_path])
 
     with pytest.raises(DataImportError, match=r"broken\.zip: stop_times\.txt row 2"):
-        import_region(resources, region_input, print)
+        import_osm(town_osm_path, gtfs_paths=[broken_path])
 
     assert summarize_rides(request_route(client)) == "A 08:10 > D 08:16"
 
@@ -26,6 +24,14 @@ def test_expired_feed_is_imported_with_a_warning(import_feeds):
     messages = import_feeds(build_feed(calendar=EXPIRED_CALENDAR))
 
     assert "Warning: feed 'feed1' expired on 2027-01-07" in messages
+
+
+def test_feed_that_has_not_started_is_imported_with_a_warning(import_feeds):
+    calendar = CALENDAR_HEADER + "daily,1,1,1,1,1,1,1,20270201,20271231"
+
+    messages = import_feeds(build_feed(calendar=calendar))
+
+    assert "Warning: feed 'feed1' has no service before 2027-02-01" in messages
 
 
 def test_health_shows_which_feed_has_expired(client, import_feeds):

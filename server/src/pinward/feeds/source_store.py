@@ -3,12 +3,13 @@
 import json
 import re
 import shutil
+from contextlib import AbstractContextManager
 from pathlib import Path
 
 from pydantic import BaseModel
 
 from pinward.feeds.errors import FeedError
-from pinward.files import write_file_atomically
+from pinward.files import lock_directory, write_file_atomically
 from pinward.regions.region import Region
 
 FORMAT_VERSION = 1
@@ -33,6 +34,14 @@ class FeedSourceStore[Source: BaseModel]:
 
     def list_names(self) -> list[str]:
         return sorted(path.parent.name for path in self._root.glob(f"*/{SOURCE_FILE_NAME}"))
+
+    def lock_source(self, name: str, *, is_blocking: bool = True) -> AbstractContextManager[None]:
+        """Keep a poll from overlapping another poll or the source's removal."""
+        return lock_directory(self.get_directory(name), is_blocking=is_blocking)
+
+    def check_unused_name(self, name: str) -> None:
+        if name in self.list_names():
+            raise FeedError(f"the region already has a source named {name!r}")
 
     def save_source(self, name: str, source: Source) -> None:
         document = {"version": FORMAT_VERSION, "source": source.model_dump(mode="json")}

@@ -5,7 +5,6 @@ import shutil
 from datetime import datetime
 
 from pinward.feeds.errors import FeedError
-from pinward.files import lock_directory
 from pinward.regions.region import Region
 from pinward.traffic.fetching import fetch_reading
 from pinward.traffic.freshness import limit_lifetime
@@ -26,7 +25,7 @@ def refresh_source(region: Region, name: str, now: datetime, *, is_forced: bool 
     store = open_source_store(region)
     status = load_status(region, name)
     try:
-        with lock_directory(store.get_directory(name), is_blocking=is_forced):
+        with store.lock_source(name, is_blocking=is_forced):
             source = store.load_source(name)
             if is_forced or _is_due(status, source, now):
                 _poll_source(region, name, source, now)
@@ -40,10 +39,9 @@ def refresh_source(region: Region, name: str, now: datetime, *, is_forced: bool 
 def add_source(region: Region, name: str, source: TrafficSource, now: datetime) -> None:
     """Add a source and apply its data, or raise FeedError and add nothing."""
     store = open_source_store(region)
-    if name in store.list_names():
-        raise FeedError(f"region {region.name!r} already has a traffic source named {name!r}")
+    store.check_unused_name(name)
     try:
-        with lock_directory(store.get_directory(name)):
+        with store.lock_source(name):
             store.save_source(name, source)
             _poll_source(region, name, source, now)
     except FeedError:
@@ -55,7 +53,7 @@ def remove_source(region: Region, name: str, now: datetime) -> None:
     """Remove the source and its effect on routes."""
     store = open_source_store(region)
     state = TrafficState(region)
-    with lock_directory(store.get_directory(name)):
+    with store.lock_source(name):
         store.remove_source(name)
         state.apply_observations(now.timestamp())
         if state.get_source_directory(name).exists():

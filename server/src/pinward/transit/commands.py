@@ -6,8 +6,10 @@ import typer
 
 from pinward.feeds.arguments import HeadersOption, RegionArgument
 from pinward.feeds.endpoint import parse_endpoint
+from pinward.regions.region import Region
 from pinward.resources import load_resources
 from pinward.transit.realtime.polling import RealtimeSource, open_source_store, poll_source
+from pinward.transit.realtime.snapshot import load_snapshot
 from pinward.transit.store import get_transit_store
 
 app = typer.Typer(name="realtime", help="Manage GTFS-Realtime sources.", no_args_is_help=True)
@@ -18,17 +20,21 @@ def add_source(
     region: RegionArgument,
     name: str,
     url: Annotated[str, typer.Option(help="Address of a TripUpdates feed.")],
-    header: HeadersOption = None,
+    headers: HeadersOption = None,
     feed: Annotated[
         str | None, typer.Option(help="Name of the GTFS feed, if the region has several.")
     ] = None,
 ) -> None:
-    """Poll a source once and, if that succeeds, save it. Replaces a source of the same name."""
+    """Poll a source once and, if it can be read, keep it."""
+    sources = open_source_store(region)
+    sources.check_unused_name(name)
     now = load_resources().clock()
-    source = RealtimeSource(endpoint=parse_endpoint(url, header or []), feed_name=feed)
+    source = RealtimeSource(endpoint=parse_endpoint(url, headers or []), feed_name=feed)
     update_count, snapshot = poll_source(region, name, source, now)
-    open_source_store(region).save_source(name, source)
+    sources.save_source(name, source)
     typer.echo(f"Added {name}: {len(snapshot.updates)} of {update_count} trip updates match.")
+    if not update_count:
+        typer.echo("Warning: the feed is empty, or holds only vehicle positions or alerts.")
     if not snapshot.is_fresh(now.timestamp()):
         typer.echo("Warning: the feed's timestamp is stale, so its updates are not applied.")
 
@@ -36,15 +42,28 @@ def add_source(
 @app.command("list")
 def list_sources(region: RegionArgument) -> None:
     """List the sources. URLs and headers can hold keys, so only hosts are shown."""
-    sources = open_source_store(region)
-    lines = [f"{name}\t{sources.load_source(name).endpoint.host}" for name in sources.list_names()]
+    lines = [_describe_source(region, name) for name in open_source_store(region).list_names()]
     typer.echo("\n".join(lines) or "No sources. Add one with `pinward realtime add`.")
 
 
 @app.command("remove")
 def remove_source(region: RegionArgument, name: str) -> None:
     """Delete a source and its updates."""
-    open_source_store(region).remove_source(name)
-    if store := get_transit_store(region):
-        store.get_snapshot_path(name).unlink(missing_ok=True)
+    sources = open_source_store(region)
+    with sources.lock_source(name):
+        sources.remove_source(name)
+        if store := get_transit_store(region):
+            store.get_snapshot_path(name).unlink(missing_ok=True)
     typer.echo(f"Removed {name}.")
+
+
+def _describe_source(region: Region, name: str) -> str:
+    label = f"{name} ({open_source_store(region).load_source(name).endpoint.host})"
+    store = get_transit_store(region)
+    now = int(load_resources().clock().timestamp())
+    if store and store.get_snapshot_path(name).exists():
+        snapshot = load_snapshot(store.get_snapshot_path(name))
+        if snapshot.is_fresh(now):
+            age_seconds = now - snapshot.timestamp
+            return f"{label}: live, {age_seconds} s old, {len(snapshot.updates)} matched"
+    return f"{label}: no fresh data"

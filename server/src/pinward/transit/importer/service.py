@@ -62,8 +62,11 @@ def _summarize_feed(feed: Feed, tables: GtfsFeed, region: Region) -> Iterator[st
         f"Feed {feed.name!r}: {len(tables.stops):,} stops, {len(tables.trips):,} trips, "
         f"service from {feed.first_date} to {feed.last_date}"
     )
-    if feed.is_expired(int(region.imported_at.timestamp())):
+    import_time = int(region.imported_at.timestamp())
+    if feed.is_expired(import_time):
         yield f"Warning: feed {feed.name!r} expired on {feed.last_date}"
+    elif not feed.is_in_effect(import_time):
+        yield f"Warning: feed {feed.name!r} has no service before {feed.first_date}"
     for file_name, table in (("stops.txt", tables.stops), ("routes.txt", tables.lines)):
         if invalid_count := table["name"].str.contains("\N{REPLACEMENT CHARACTER}").sum():
             yield (

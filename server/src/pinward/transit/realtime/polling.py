@@ -42,7 +42,10 @@ def poll_all_sources(resources: Resources) -> None:
         sources = open_source_store(region)
         for name in sources.list_names():
             try:
-                poll_source(region, name, sources.load_source(name), resources.clock())
+                with sources.lock_source(name, is_blocking=False):
+                    poll_source(region, name, sources.load_source(name), resources.clock())
+            except BlockingIOError:
+                logger.info("Realtime source %s/%s is still being polled", region.name, name)
             except FeedError as error:
                 logger.warning("Realtime source %s/%s failed: %s", region.name, name, error)
 
@@ -72,4 +75,4 @@ def _find_feed_index(feeds: list[Feed], feed_name: str | None) -> int:
         return names.index(feed_name)
     if feed_name is None and len(names) == 1:
         return 0
-    raise FeedError(f"--feed must be one of {', '.join(names)}, got {feed_name!r}")
+    raise FeedError(f"the source must be added with --feed, one of: {', '.join(names)}")

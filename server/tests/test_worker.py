@@ -1,0 +1,10 @@
+from pinward.worker import create_celery_app
+
+
+def test_schedule_names_exactly_the_defined_tasks(settings):
+    app = create_celery_app(settings)
+
+    app.loader.import_default_modules()
+
+    defined_tasks = {name for name in app.tasks if not name.startswith("celery.")}
+    assert set(app.conf.beat_schedule) == defined_tasks
