@@ -4,6 +4,12 @@ process.env.TZ = 'Europe/Helsinki';
 const UNIT_TEST_DIRECTORIES = ['<rootDir>/test/lib/', '<rootDir>/test/stores/'];
 const RELEASE_TEST_DIRECTORY = '<rootDir>/test/release/';
 
+/** The other whole-app tests assert nothing platform-specific, so they run as iOS only. */
+const ANDROID_TESTS = [
+  '<rootDir>/test/{acceptance,hooks,services}/**/*.test.ts?(x)',
+  '<rootDir>/test/app/{overlays,quickActions,screenReader,settings/preferences}.test.tsx',
+];
+
 /** Name prefixes of the packages that ship ES modules, JSX, Flow or TypeScript. */
 const TRANSFORMED_PACKAGES = [
   '@expo',
@@ -35,12 +41,12 @@ const sharedConfig = {
   ],
 };
 
-function createPlatformProject(platform) {
+function createPlatformProject(platform, testMatch) {
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    testMatch,
     testPathIgnorePatterns: [
       ...UNIT_TEST_DIRECTORIES,
       RELEASE_TEST_DIRECTORY,
@@ -67,8 +73,8 @@ module.exports = {
       displayName: 'unit',
       testMatch: UNIT_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.ts`),
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('ios', ['<rootDir>/test/**/*.test.ts?(x)']),
+    createPlatformProject('android', ANDROID_TESTS),
     {
       ...sharedConfig,
       displayName: 'release',

@@ -36,11 +36,20 @@ it('opens Pin Detail from a marker', async () => {
   expect(screen.getByRole('heading', { name: 'Harbour Inn' })).toBeVisible();
 });
 
+it('keeps the marker of a pin that the list filters out', async () => {
+  await renderApp({ pins: [buildPin()] });
+  await pressControl('Pins', 'tab');
+
+  await pressControl('Car', 'checkbox');
+
+  expect(getMapProps().markers).toMatchObject([{ label: 'Harbour Inn' }]);
+});
+
 it('opens one of two pins at the same position', async () => {
   await renderApp({ pins: [buildPin(), buildPin({ name: 'Gym' })] });
   await pressControl('Marker: 2 pins');
 
-  await pressControl('Gym');
+  await pressControl(/^Gym,/);
 
   expect(screen.getByRole('heading', { name: 'Gym' })).toBeVisible();
 });

@@ -73,7 +73,7 @@ describe('Delete', () => {
   it.each([
     ['Delete pin', 0],
     ['Cancel', 1],
-  ])('leaves after the answer "%s" %d pins', async (answer, expectedCount) => {
+  ])('after the answer "%s" leaves %d pins', async (answer, expectedCount) => {
     const services = await openPinAction('Delete');
 
     await pressControl(answer);

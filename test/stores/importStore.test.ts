@@ -1,29 +1,21 @@
-import { createFakeDeviceService } from '@/dev/fakes/createFakeDeviceService';
-import { createFakeFilesService } from '@/dev/fakes/createFakeFilesService';
-import { createFakeStorageService } from '@/dev/fakes/createFakeStorageService';
-import { createImportStore } from '@/stores/createImportStore';
-import { createPinStore } from '@/stores/pins/createPinStore';
-
 import { buildPin } from '../support/builders';
+import { launchStores } from '../support/launchStores';
 import { buildCsv } from '../support/placeFiles';
 
-function createFixture(content = buildCsv(3)) {
-  const files = createFakeFilesService();
-  const storage = createFakeStorageService();
-  const pins = createPinStore(storage);
-  const store = createImportStore({ files, device: createFakeDeviceService('ios') }, pins);
-  files.setPickedContent(content);
+async function createFixture(content = buildCsv(3)) {
+  const { pins, placeImport: store, services } = await launchStores();
+  services.files.setPickedContent(content);
 
   async function importFile() {
     await store.chooseFile();
     await store.confirmImport();
   }
 
-  return { files, storage, pins, store, importFile };
+  return { ...services, pins, store, importFile };
 }
 
 it('stores nothing before the confirmation', async () => {
-  const { storage, store } = createFixture();
+  const { storage, store } = await createFixture();
 
   await store.chooseFile();
 
@@ -32,7 +24,7 @@ it('stores nothing before the confirmation', async () => {
 });
 
 it('holds 2,000 pins after importing the same 2,000 places twice', async () => {
-  const { pins, importFile } = createFixture(buildCsv(2000));
+  const { pins, importFile } = await createFixture(buildCsv(2000));
 
   await importFile();
   await importFile();
@@ -40,8 +32,16 @@ it('holds 2,000 pins after importing the same 2,000 places twice', async () => {
   expect(pins.getState().pins).toHaveLength(2000);
 });
 
+it('looks up no addresses', async () => {
+  const { routing, importFile } = await createFixture();
+
+  await importFile();
+
+  expect(routing.geocodeRequests).toEqual([]);
+});
+
 it('undoes the whole import and keeps the other pins', async () => {
-  const { pins, store, importFile } = createFixture();
+  const { pins, store, importFile } = await createFixture();
   const storedPin = buildPin();
   await pins.addPins([storedPin]);
   await importFile();
@@ -52,7 +52,7 @@ it('undoes the whole import and keeps the other pins', async () => {
 });
 
 it('imports a file again after an undo', async () => {
-  const { pins, store, importFile } = createFixture();
+  const { pins, store, importFile } = await createFixture();
   await importFile();
   await store.undoImport();
 
@@ -62,7 +62,7 @@ it('imports a file again after an undo', async () => {
 });
 
 it('counts the imported pins that were edited, and not those that were only used', async () => {
-  const { pins, store, importFile } = createFixture();
+  const { pins, store, importFile } = await createFixture();
   await importFile();
   const [editedPin, usedPin] = pins.getState().pins;
 
@@ -73,7 +73,7 @@ it('counts the imported pins that were edited, and not those that were only used
 });
 
 it('keeps the preview and adds no pin when the write fails', async () => {
-  const { pins, storage, store, importFile } = createFixture();
+  const { pins, storage, store, importFile } = await createFixture();
   storage.setFailure('write');
 
   await importFile();
@@ -86,7 +86,7 @@ it('keeps the preview and adds no pin when the write fails', async () => {
 });
 
 it('shows no preview after a cancel during reading', async () => {
-  const { store } = createFixture();
+  const { store } = await createFixture();
   store.subscribe(({ step }) => step.status === 'reading' && store.cancelImport());
 
   await store.chooseFile();
@@ -95,7 +95,7 @@ it('shows no preview after a cancel during reading', async () => {
 });
 
 it('reports a file that cannot be opened', async () => {
-  const { files, store } = createFixture();
+  const { files, store } = await createFixture();
   jest
     .spyOn(files, 'pickFile')
     .mockResolvedValue({ sizeBytes: 1, readBytes: () => Promise.reject(new Error('EIO')) });

@@ -1,7 +1,7 @@
 import { buildPin, buildPointNorth } from './builders';
-import { pressControl, renderApp } from './renderApp';
+import { pressControl, renderApp, type RenderOptions } from './renderApp';
 
-type Arrange = NonNullable<Parameters<typeof renderApp>[0]>['arrange'];
+type Arrange = RenderOptions['arrange'];
 type ModeName = 'Drive' | 'Transit' | 'Walk';
 
 export async function openDirections(mode: ModeName) {

@@ -10,7 +10,7 @@ import { NOW_MS } from './builders';
 import { launchStores } from './launchStores';
 import { TestMapView } from './TestMapView';
 
-type Options = {
+export type RenderOptions = {
   pins?: Pin[];
   /** False for a fresh install. */
   isOnboarded?: boolean;
@@ -43,7 +43,7 @@ export async function enterText(label: string, text: string) {
   await advanceTime();
 }
 
-export async function launchApp(services: FakeServices) {
+async function launchApp(services: FakeServices) {
   await render(<App services={services} />);
   await advanceTime();
 }
@@ -55,7 +55,7 @@ export async function restartApp(services: FakeServices) {
 }
 
 /** Launches the whole app on fake services, with the clock stopped at NOW_MS. */
-export async function renderApp({ pins = [], isOnboarded = true, arrange }: Options = {}) {
+export async function renderApp({ pins = [], isOnboarded = true, arrange }: RenderOptions = {}) {
   const services = createFakeServices(Platform.OS === 'ios' ? 'ios' : 'android', TestMapView);
   const stores = createStores(services);
   await stores.pins.addPins(pins);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
+import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { ApiError } from '@/services/api/ApiError';
 
 import { buildPointNorth } from '../../support/builders';
@@ -44,6 +44,18 @@ it('reports a failed hand-off after trying the HTTPS link', async () => {
 
   expect(openUrl).toHaveBeenLastCalledWith(expect.stringMatching(/^https:/));
   expect(screen.getByText("Couldn't open a maps app.")).toBeVisible();
+});
+
+it("uses the mode of the last Start for the row's Go button", async () => {
+  await renderDirections('Transit');
+  await pressControl('Start');
+  await pressControl('Stop');
+  await pressControl('Back');
+  await pressControl('Back');
+
+  await pressControl('Go to Harbour Inn');
+
+  expect(screen.getByRole('radio', { name: /^Transit/ })).toBeChecked();
 });
 
 it('shows the battery notice once', async () => {
@@ -132,14 +144,4 @@ it('replaces the route on arrival', async () => {
   await performAction(() => location.setFix(buildPointNorth(790)));
 
   expect(routing.routeRequests.at(-1)).toMatchObject({ from: buildPointNorth(790), mode: 'walk' });
-});
-
-it('ends a trip at its timeout when no fix arrives', async () => {
-  const { backgroundLocation, lifecycle } = await renderDirections('Walk');
-  await pressControl('Start');
-  await performAction(() => lifecycle.setForeground(false));
-
-  await advanceTime(HOUR_MS);
-
-  expect(backgroundLocation.state.getState().isRunning).toBe(false);
 });

@@ -15,9 +15,10 @@ import {
   pressControl,
   readPins,
   renderApp,
+  type RenderOptions,
 } from '../../support/renderApp';
 
-async function openDevices(options?: Parameters<typeof renderApp>[0]) {
+async function openDevices(options?: RenderOptions) {
   const services = await renderApp(options);
   await pressControl('Settings', 'tab');
   await pressControl(/^Devices/);

@@ -5,10 +5,10 @@ import { THEME_COLORS } from '@/constants/theme';
 
 import { buildPin, buildPointNorth } from '../../support/builders';
 import { launchStores } from '../../support/launchStores';
-import { pressControl, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp, type RenderOptions } from '../../support/renderApp';
 import { DESTINATION } from '../../support/routeBuilders';
 
-async function openSettings(options?: Parameters<typeof renderApp>[0]) {
+async function openSettings(options?: RenderOptions) {
   const services = await renderApp(options);
   await pressControl('Settings', 'tab');
   return services;

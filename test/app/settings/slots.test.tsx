@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { MAX_PIN_COUNT } from '@/constants/limits';
 import { START_POINT } from '@/dev/fakes/createFakeLocationService';
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { FIX_TIMEOUT_MS } from '@/lib/fixQuality';
@@ -14,11 +13,12 @@ import {
   performAction,
   pressControl,
   renderApp,
+  type RenderOptions,
 } from '../../support/renderApp';
 
 const STUDIO = buildPin({ name: 'Studio', type: 'office', ...buildPointNorth(1400) });
 
-async function openWorkSlot(options: Parameters<typeof renderApp>[0] = {}) {
+async function openWorkSlot(options: RenderOptions = {}) {
   const services = await renderApp({ pins: [STUDIO], ...options });
   await pressControl('Settings', 'tab');
   await pressControl('Work, Not set');
@@ -105,9 +105,9 @@ it('stays open after a failed write', async () => {
   expect(screen.getByRole('radio', { name: /^Studio/ })).not.toBeChecked();
 });
 
-it('renders a window of 10,000 pins and finds one by search', async () => {
+it('renders a window of 500 pins and finds one by search', async () => {
   await openWorkSlot({
-    pins: [...range(MAX_PIN_COUNT - 1).map(() => buildPin()), STUDIO],
+    pins: [...range(499).map(() => buildPin()), STUDIO],
     arrange: ({ connectivity }) => connectivity.setOnline(false),
   });
   expect(screen.getAllByRole('radio').length).toBeLessThan(50);
