@@ -1,7 +1,3 @@
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
-}
-
 /** Unlike `slice`, never splits a surrogate pair. */
 export function truncateCodePoints(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
@@ -17,7 +13,7 @@ export function sanitizeText(text: string): string {
 
 /** The length that limits apply to: code points after trimming. */
 export function getTextLength(text: string): number {
-  return countCodePoints(sanitizeText(text));
+  return Array.from(sanitizeText(text)).length;
 }
 
 export function formatInteger(value: number): string {

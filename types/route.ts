@@ -13,7 +13,6 @@ export type {
   RouteOption,
   RouteRequest,
   RouteResponse,
-  RouteStep,
   StopDepartures,
   TransitLeg,
 } from '@/services/api/generated';
