@@ -68,5 +68,8 @@ export const ANIMATION_DURATION_MS = 200;
 
 export const TOAST_DURATION_MS = 5000;
 
+/** For controls over a map, which larger text would cover. */
+export const OVERLAY_MAX_FONT_SCALE = 1.4;
+
 /** Excludes the bottom safe area inset. */
 export const TAB_BAR_HEIGHT = 56;

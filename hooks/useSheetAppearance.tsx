@@ -30,6 +30,6 @@ export function useSheetAppearance(): Partial<BottomSheetProps> {
     // Screen readers present the default background and handle as sliders that do nothing.
     backgroundComponent: SheetBackground,
     handleComponent: SheetHandle,
-    backgroundStyle: [tw`rounded-t-sheet bg-surface`, FLOATING_SHADOW],
+    backgroundStyle: [tw`-m-px rounded-t-sheet border border-border bg-surface`, FLOATING_SHADOW],
   };
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { CardMessage } from '@/components/sync/CardMessage';
 import { LinkedDeviceList } from '@/components/sync/LinkedDeviceList';
@@ -33,28 +34,30 @@ export function AddDeviceScreen({ navigation }: ScreenProps<'AddDevice'>): React
       onBack={navigation.goBack}
       footer={newDevice && <Button label="Done" onPress={navigation.goBack} />}
     >
-      {!newDevice && (
-        <AppText color="textSecondary">
-          Scan this with your other phone's camera. Your pins will stay the same on both, with no
-          account.
-        </AppText>
-      )}
-      <Card style={tw`min-h-88 justify-center px-3 py-5`}>
-        {newDevice ? (
+      {newDevice ? (
+        <Card style={tw`px-4 py-8`}>
           <CardMessage
             icon="check"
             color="primary"
             title={`${newDevice.name} is linked`}
             message="Your pins are now the same on both."
           />
-        ) : (
-          <PairingCode />
-        )}
-      </Card>
-      {!newDevice && (
-        <AppText variant="caption" color="textSecondary" style={tw`-mt-3.5`}>
-          The other device needs Pinward. To type the code there, open Settings, then Devices.
-        </AppText>
+        </Card>
+      ) : (
+        <>
+          <AppText color="textSecondary">
+            Scan this with your other phone's camera. Your pins will stay the same on both, with no
+            account.
+          </AppText>
+          <View style={tw`gap-1.5`}>
+            <Card style={tw`min-h-88 justify-center px-3 py-5`}>
+              <PairingCode />
+            </Card>
+            <AppText variant="caption" color="textSecondary">
+              The other device needs Pinward. To type the code there, open Settings, then Devices.
+            </AppText>
+          </View>
+        </>
       )}
       <LinkedDeviceList />
     </ScrollScreen>

@@ -27,7 +27,7 @@ export function BatteryScreen({ navigation }: ScreenProps<'Battery'>): ReactElem
     <ScrollScreen title="Battery use" onBack={navigation.goBack}>
       {destinationName === undefined ? (
         <Banner
-          icon="check-circle"
+          icon="check"
           iconColor="primary"
           title="No trip is running"
           message="Background location is off."

@@ -5,9 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CompassGuidance } from '@/components/compass/CompassGuidance';
 import { CompassStatus } from '@/components/compass/CompassStatus';
 import { DestinationHeader } from '@/components/map/DestinationHeader';
+import { MaxFontScaleContext } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LabelledValue } from '@/components/ui/LabelledValue';
+import { OVERLAY_MAX_FONT_SCALE } from '@/constants/theme';
 import { useCompassArrival } from '@/hooks/compass/useCompassArrival';
 import { usePin } from '@/hooks/pins/usePins';
 import { useLocationUpdates, usePositionFix } from '@/hooks/useLocation';
@@ -60,7 +62,9 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): Re
   return (
     <View style={[tw`flex-1`, { paddingTop: top + 12, paddingBottom: Math.max(bottom, 8) + 4 }]}>
       <View style={tw`px-3`}>
-        <DestinationHeader destination={destination} onBack={navigation.goBack} />
+        <MaxFontScaleContext value={OVERLAY_MAX_FONT_SCALE}>
+          <DestinationHeader destination={destination} onBack={navigation.goBack} />
+        </MaxFontScaleContext>
       </View>
       <ScrollView contentContainerStyle={tw`grow justify-center gap-3 px-4 py-3`}>
         {renderDial()}

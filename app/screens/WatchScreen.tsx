@@ -22,7 +22,7 @@ const STATUS_BANNERS: Record<WatchStatus, ComponentProps<typeof Banner>> = {
     message: 'In the Watch app, scroll to Available Apps and install Pinward.',
   },
   connected: {
-    icon: 'check-circle',
+    icon: 'check',
     iconColor: 'primary',
     title: 'Your watch is connected',
     message: 'It gets Home, Work and your 10 most recent pins from this iPhone.',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { FLOATING_SHADOW } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { formatDuration } from '@/lib/format/duration';
@@ -21,7 +22,7 @@ export function DetourBanner({ detour, onTake, onDismiss }: Props): ReactElement
   const { option, savedMinutes } = detour;
   const { tw } = useTheme();
   const isNarrow = useIsNarrowLayout();
-  const isStacked = useIsNarrowLayout(300);
+  const isStacked = useHasLargeText();
   const isClosure = savedMinutes === null;
   const title = isClosure ? 'Road closed ahead' : `${formatDuration(savedMinutes * 60)} faster`;
   const detail = [isClosure && formatDuration(option.etaSeconds), option.via && `via ${option.via}`]

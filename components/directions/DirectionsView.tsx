@@ -3,6 +3,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OVERLAY_MAX_FONT_SCALE } from '@/constants/theme';
 import { useDirections } from '@/hooks/directions/useDirections';
 import { useDirectionsLayout } from '@/hooks/directions/useDirectionsLayout';
 import { useRouteCamera } from '@/hooks/directions/useRouteCamera';
@@ -16,6 +17,7 @@ import type { TravelMode } from '@/types/travel';
 import { DestinationHeader } from '../map/DestinationHeader';
 import { DeparturesSheet } from '../transit/DeparturesSheet';
 import { ArrivalCard } from '../trip/ArrivalCard';
+import { MaxFontScaleContext } from '../ui/AppText';
 import { PassThroughView } from '../ui/PassThroughView';
 import { DetourBanner } from './DetourBanner';
 import { DirectionsSheet } from './DirectionsSheet';
@@ -70,18 +72,20 @@ export function DirectionsView({
         onLayout={layout.onTopLayout}
         style={[tw`absolute inset-x-3 gap-2 pt-3`, { top: safeArea.top }]}
       >
-        <DestinationHeader destination={destination} onBack={onBack} />
-        {directions.detour ? (
-          <DetourBanner
-            detour={directions.detour}
-            onTake={directions.selectOption}
-            onDismiss={directions.dismissDetour}
-          />
-        ) : null}
-        <ArrivalCard onSaveParking={onSaveParking} />
+        <MaxFontScaleContext value={OVERLAY_MAX_FONT_SCALE}>
+          <DestinationHeader destination={destination} onBack={onBack} />
+          {directions.detour ? (
+            <DetourBanner
+              detour={directions.detour}
+              onTake={directions.selectOption}
+              onDismiss={directions.dismissDetour}
+            />
+          ) : null}
+          <ArrivalCard onSaveParking={onSaveParking} />
+        </MaxFontScaleContext>
       </PassThroughView>
       <DirectionsSheet ref={sheetRef} mapInsets={layout.mapInsets}>
-        <View onLayout={layout.onOverviewLayout} style={tw`gap-3 px-4 pb-3`}>
+        <View onLayout={layout.onOverviewLayout} style={tw`gap-3 px-4 pb-3 pt-1`}>
           <RouteOverview
             directions={directions}
             onModeChange={changeMode}

@@ -48,7 +48,7 @@ export function RefreshFailureNotice({
             variant: 'secondary',
             ...(failure === 'no_location' && accessAction ? accessAction : retryAction),
           },
-          { variant: 'secondary', label: 'Use the compass', onPress: onOpenCompass },
+          { variant: 'secondary', label: 'Compass', onPress: onOpenCompass },
         ]}
       />
     </FadeView>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePositionFix } from '@/hooks/useLocation';
 import { usePreference } from '@/hooks/usePreference';
 import { useTheme } from '@/hooks/useTheme';
@@ -19,6 +20,7 @@ type Props = { failure: RouteFailure; destination: Destination };
 
 export function RouteFailureMessage({ failure, destination }: Props): ReactElement {
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const fix = usePositionFix();
   const [unitSystem] = usePreference('unitSystem');
   const title = describeRouteFailure(failure);
@@ -31,7 +33,7 @@ export function RouteFailureMessage({ failure, destination }: Props): ReactEleme
 
   return (
     <View style={tw`flex-row gap-3 py-2`}>
-      <IconTile icon={FAILURE_ICONS[failure]} size={48} />
+      {!hasLargeText && <IconTile icon={FAILURE_ICONS[failure]} size={48} />}
       <View style={tw`flex-1 gap-1`}>
         <AppText role="heading" variant="heading">
           {title}

@@ -27,7 +27,7 @@ export function RouteOptionPicker({ directions, selection }: Props): ReactElemen
   return (
     // The gesture handler's ScrollView scrolls inside a bottom sheet on Android; React Native's does not.
     <ScrollView
-      key={directions.mode}
+      key={`${directions.mode} ${selection.isClosed}`}
       ref={scrollRef}
       horizontal
       onContentSizeChange={revealSelectedOption}

@@ -50,15 +50,18 @@ function EtaCaption({ directions, selection }: EstimateProps): ReactElement {
     mode === 'transit'
       ? describeItinerary(selected, nowMs)
       : describeStreetRoute(selected, unitSystem, isStale ? null : nowMs);
-  const age =
-    isStale && route
-      ? ({ text: formatAsOf(route.fetchedAtMs, nowMs), color: 'textSecondary' } as const)
-      : null;
-  const status = age ?? (mode === 'drive' ? describeTraffic(selected) : null);
+  if (isStale && route) {
+    return (
+      <StatusLabel
+        text={`${summary} · ${formatAsOf(route.fetchedAtMs, nowMs)}`}
+        color="textSecondary"
+      />
+    );
+  }
   return (
     <View accessible style={tw`flex-row flex-wrap gap-x-2`}>
       <StatusLabel text={summary} color="textSecondary" />
-      {status ? <StatusLabel {...status} /> : null}
+      {mode === 'drive' && <StatusLabel {...describeTraffic(selected)} />}
     </View>
   );
 }

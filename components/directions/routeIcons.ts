@@ -40,7 +40,7 @@ export const LEG_MODE_ICONS: Record<LegMode, IconName> = {
 export const FAILURE_ICONS: Record<RouteFailure, IconName> = {
   offline: 'cloud-off-outline',
   timeout: 'timer-sand',
-  unavailable: 'server-off',
+  unavailable: 'cloud-alert-outline',
   refused: 'alert-circle-outline',
   outside_coverage: 'map-marker-question-outline',
   no_route: 'sign-direction-remove',

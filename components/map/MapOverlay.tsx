@@ -2,14 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OVERLAY_MAX_FONT_SCALE } from '@/constants/theme';
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import { useTheme } from '@/hooks/useTheme';
 
 import { MaxFontScaleContext } from '../ui/AppText';
 import { PassThroughView } from '../ui/PassThroughView';
 
-// Larger text would cover the map. The screens that these controls open follow the full scale.
-const MAX_FONT_SCALE = 1.4;
 const TOOL_COLUMN_HEIGHT = 116;
 
 type Props = {
@@ -36,7 +35,7 @@ export function MapOverlay({
   const { top } = useSafeAreaInsets();
   const [freeHeight, onToolsLayout] = useMeasuredHeight(TOOL_COLUMN_HEIGHT);
   return (
-    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+    <MaxFontScaleContext value={OVERLAY_MAX_FONT_SCALE}>
       <PassThroughView
         style={tw.style('absolute inset-x-0 bottom-0', isHidden && 'hidden', { top })}
       >

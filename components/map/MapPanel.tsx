@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useLocationAccess } from '@/hooks/useLocation';
 import { useMeetMeHere } from '@/hooks/useMeetMeHere';
@@ -17,14 +18,14 @@ export function MapPanel({ onPinHere, ...quickNavProps }: Props): ReactElement {
   const { tw } = useTheme();
   const isDisabled = !canLocate(useLocationAccess());
   const isNarrow = useIsNarrowLayout(380);
-  const hasLargeText = useIsNarrowLayout(320);
+  const hasLargeText = useHasLargeText();
   const { isLocating, sharePosition } = useMeetMeHere();
   return (
     <Card isFloating>
       <QuickNavBar {...quickNavProps} />
       <View style={tw`flex-row gap-2 p-2`}>
         <Button
-          icon={hasLargeText ? undefined : 'map-marker-plus'}
+          icon="map-marker-plus"
           label="Pin here"
           isDisabled={isDisabled}
           onPress={onPinHere}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { OVERLAY_MAX_FONT_SCALE } from '@/constants/theme';
 import { useIsScreenVisible } from '@/hooks/useEnvironment';
 import { useLocationAccess } from '@/hooks/useLocation';
 import { useServices } from '@/hooks/useServices';
@@ -25,10 +26,15 @@ export function MapSurface(props: Props): ReactElement {
       {MapView ? (
         <MapView {...props} colorScheme={colorScheme} showsUserLocation={showsUserLocation} />
       ) : (
-        <View style={[tw`absolute inset-x-18 items-center justify-center gap-1`, props.insets]}>
+        <View style={[tw`absolute inset-x-16 items-center justify-center gap-1`, props.insets]}>
           <Icon name="map-outline" size={32} color="textSecondary" />
-          <AppText variant="secondary" color="textSecondary" style={tw`text-center`}>
-            This version has no map. Pins and directions still work.
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}
+            style={tw`text-center`}
+          >
+            {'This version has no map.\nPins and directions still work.'}
           </AppText>
         </View>
       )}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePreference } from '@/hooks/usePreference';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
@@ -24,7 +24,7 @@ export function PinSortButton(): ReactElement {
   const { tw } = useTheme();
   const [sortOrder, setSortOrder] = usePreference('pinSortOrder');
   const [isOpen, setIsOpen] = useState(false);
-  const hasLargeText = useIsNarrowLayout(260);
+  const hasLargeText = useHasLargeText();
   const hasFix = useStore(useStores().location, ({ fix }) => fix !== null);
   const { label } = SORT_OPTIONS[sortOrder === 'distance' && !hasFix ? 'recent' : sortOrder];
   return (

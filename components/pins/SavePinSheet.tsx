@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 
+import { PIN_TYPE_LABELS } from '@/constants/labels';
 import { useAddress } from '@/hooks/pins/useAddresses';
 import { useDraftFix } from '@/hooks/pins/useDraftFix';
 import { useDraftForm } from '@/hooks/pins/useDraftForm';
@@ -103,7 +104,9 @@ export function SavePinSheet({
         key={pinId}
         isInSheet
         values={values}
-        defaultName={point ? buildDefaultName(values.type, point, street) : ''}
+        defaultName={
+          point ? buildDefaultName(values.type, point, street) : PIN_TYPE_LABELS[values.type]
+        }
         onChange={changeValues}
       />
     </Sheet>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { QUICK_NAV_LABELS } from '@/constants/labels';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import type { QuickNavSlot } from '@/types/quickNav';
 
@@ -15,7 +15,7 @@ type Props = { slot: QuickNavSlot; onPress: () => void };
 
 export function UnsetSlotButton({ slot, onPress }: Props): ReactElement {
   const { tw } = useTheme();
-  const hasLargeText = useIsNarrowLayout(300);
+  const hasLargeText = useHasLargeText();
   const label = `Set ${QUICK_NAV_LABELS[slot]}`;
   return (
     <Touchable

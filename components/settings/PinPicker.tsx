@@ -12,7 +12,20 @@ import type { Pin } from '@/types/pin';
 import { PIN_TYPE_STYLES } from '../pins/pinTypeStyles';
 import { AppText } from '../ui/AppText';
 import { ChoiceRow } from '../ui/ChoiceRow';
+import { ListGroup } from '../ui/ListGroup';
 import { SearchField } from '../ui/SearchField';
+import { InfoRow } from './InfoRow';
+
+const NO_MATCH_CONTENT = {
+  icon: 'magnify-close',
+  title: 'No pins match',
+  body: 'Try another word.',
+} as const;
+const NO_PINS_CONTENT = {
+  icon: 'gesture-tap-hold',
+  title: 'No pins yet',
+  body: "If you're not there now, touch and hold the spot on the map to save it.",
+} as const;
 
 type Props = {
   selectedPinId: string | null;
@@ -64,11 +77,14 @@ export function PinPicker({ selectedPinId, onSelect, header }: Props): ReactElem
           </View>
         }
         ListEmptyComponent={
-          <AppText color="textSecondary" style={tw`px-4`}>
-            {isSearching
-              ? 'No pins match. Try another word.'
-              : "No pins yet. If you're not there now, touch and hold the spot on the map to save it."}
-          </AppText>
+          <View style={tw`px-4`}>
+            <ListGroup>
+              <InfoRow
+                color="pinTypeOther"
+                {...(isSearching ? NO_MATCH_CONTENT : NO_PINS_CONTENT)}
+              />
+            </ListGroup>
+          </View>
         }
         renderItem={({ item: pin, index }) => (
           <View

@@ -22,7 +22,7 @@ export function CardMessage({ icon, color, title, message, children }: Props): R
   const { tw } = useTheme();
   useAnnouncement(title);
   return (
-    <View style={tw`items-center gap-4 px-2`}>
+    <View style={tw`items-center gap-4`}>
       <IconTile icon={icon} color={color} size={48} />
       <View accessible style={tw`gap-1`}>
         <AppText variant="heading" style={tw`text-center`}>

@@ -58,7 +58,7 @@ export function SyncStatusCard(): ReactElement {
   return (
     <Card>
       <View accessible style={tw`flex-row items-center gap-3 p-3`}>
-        <IconTile {...STATUS_TILES[status]} />
+        <IconTile {...STATUS_TILES[status]} size={32} />
         <View style={tw`flex-1`}>
           <AppText variant="rowTitle">{title}</AppText>
           <AppText variant="secondary" color="textSecondary">

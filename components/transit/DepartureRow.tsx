@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { expandUnits } from '@/lib/format/quantity';
 import {
@@ -20,6 +21,7 @@ type Props = { departure: Departure; nowMs: number; isStale: boolean };
 export function DepartureRow({ departure, nowMs, isStale }: Props): ReactElement {
   const { headsign, isCancelled } = departure;
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const time = getDepartureTime(departure);
   const status = describeDepartureStatus(departure, isStale);
   const minutes = isCancelled ? null : getCountdownMinutes(departure, nowMs);
@@ -30,34 +32,41 @@ export function DepartureRow({ departure, nowMs, isStale }: Props): ReactElement
     .filter(Boolean)
     .join(', ');
 
+  const details = (
+    <>
+      <AppText variant="rowTitle">{headsign}</AppText>
+      <AppText variant="secondary" color="textSecondary">
+        <AppText variant="secondary" color={status.color}>
+          {status.text}
+        </AppText>
+        {timeNote ? ` · ${timeNote}` : null}
+      </AppText>
+    </>
+  );
+
   return (
     <View
       accessible
       aria-label={`${describeLine(departure)} to ${headsign}, ${expandUnits(spokenTiming)}`}
-      style={tw`min-h-16 flex-row items-center gap-3 border-t border-border py-2`}
+      style={tw`min-h-16 justify-center border-t border-border py-2`}
     >
-      <LineBadge line={departure} />
-      <View style={tw`flex-1`}>
-        <AppText variant="rowTitle">{headsign}</AppText>
-        <AppText variant="secondary" color="textSecondary">
-          <AppText variant="secondary" color={status.color}>
-            {status.text}
-          </AppText>
-          {timeNote ? ` · ${timeNote}` : null}
+      <View style={tw`flex-row items-center gap-3`}>
+        <LineBadge line={departure} />
+        <View style={tw`flex-1`}>{!hasLargeText && details}</View>
+        <AppText
+          variant="readoutSmall"
+          color={isCancelled || isStale ? 'textSecondary' : 'text'}
+          style={tw.style('text-[24px]', isCancelled && 'line-through')}
+        >
+          {countdown ?? formatStopClockTime(time)}
+          {minutes ? (
+            <AppText variant="control" color="textSecondary">
+              {' min'}
+            </AppText>
+          ) : null}
         </AppText>
       </View>
-      <AppText
-        variant="readoutSmall"
-        color={isCancelled || isStale ? 'textSecondary' : 'text'}
-        style={tw.style('text-[24px]', isCancelled && 'line-through')}
-      >
-        {countdown ?? formatStopClockTime(time)}
-        {minutes ? (
-          <AppText variant="control" color="textSecondary">
-            {' min'}
-          </AppText>
-        ) : null}
-      </AppText>
+      {hasLargeText && details}
     </View>
   );
 }

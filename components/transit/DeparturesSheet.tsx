@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useDepartures } from '@/hooks/directions/useDepartures';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { formatAsOf } from '@/lib/format/date';
 import type { TransitStop } from '@/types/route';
@@ -18,12 +19,17 @@ type Props = { stop: TransitStop; onClose: () => void };
 
 export function DeparturesSheet({ stop, onClose }: Props): ReactElement {
   const { tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { departures, failure, isStale, fetchedAtMs, nowMs, refresh } = useDepartures(stop.id);
   const maxHeight = Math.round(useWindowDimensions().height * MAX_HEIGHT_RATIO);
   const age = departures ? `Times ${formatAsOf(fetchedAtMs, nowMs)}` : undefined;
 
   return (
-    <Sheet title="Next departures" maxHeight={maxHeight} onClose={onClose}>
+    <Sheet
+      title="Next departures"
+      maxHeight={hasLargeText ? undefined : maxHeight}
+      onClose={onClose}
+    >
       <AppText role="heading" variant="heading" style={tw`-mt-2 text-[26px] leading-8`}>
         {stop.name}
       </AppText>

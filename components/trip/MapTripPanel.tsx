@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useFollowedRoute } from '@/hooks/directions/useFollowedRoute';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import type { Destination } from '@/types/destination';
@@ -28,7 +28,7 @@ function TripCard({ trip, onOpen }: Pick<Props, 'onOpen'> & { trip: Trip }): Rea
   const query = useMemo(() => ({ destination, mode }), [destination, mode]);
   const followedRoute = useFollowedRoute(query);
   // With large text the whole panel would leave none of the map visible.
-  const isCompact = useIsNarrowLayout(260);
+  const isCompact = useHasLargeText();
 
   if (isCompact) {
     return (

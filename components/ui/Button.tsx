@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -44,6 +45,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors, tw } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { classNames, contentColor } = VARIANTS[variant];
   return (
     <Touchable
@@ -61,7 +63,7 @@ export function Button({
       ]}
     >
       {isBusy ? <ActivityIndicator color={colors[contentColor]} /> : null}
-      {icon && !isBusy ? (
+      {icon && !isBusy && !hasLargeText ? (
         <Icon name={icon} size={isCompact ? 20 : 22} color={contentColor} />
       ) : null}
       <AppText

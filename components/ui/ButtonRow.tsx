@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Button, type ButtonProps } from './Button';
@@ -11,7 +11,7 @@ type Props = { buttons: readonly ButtonProps[]; isCompact?: boolean };
 /** Buttons of equal width, which stack with large text. */
 export function ButtonRow({ buttons, isCompact }: Props): ReactElement {
   const { tw } = useTheme();
-  const isStacked = useIsNarrowLayout(320);
+  const isStacked = useHasLargeText();
   return (
     <View style={tw.style('gap-2', !isStacked && 'flex-row')}>
       {buttons.map((button, index) => (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { FONT_FAMILIES } from '@/constants/typography';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -18,7 +18,7 @@ type Props = {
 
 export function SearchField({ label, placeholder, value, onChange }: Props): ReactElement {
   const { colors, colorScheme, tw } = useTheme();
-  const hasLargeText = useIsNarrowLayout(320);
+  const hasLargeText = useHasLargeText();
   return (
     <View style={tw`flex-row items-center rounded-control border border-border bg-surface pl-3`}>
       <Icon name="magnify" color="textSecondary" />

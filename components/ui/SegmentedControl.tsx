@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string>({
 }: Props<Value>): ReactElement {
   const { tw } = useTheme();
   const { haptics } = useServices();
-  const hasLargeText = useIsNarrowLayout(300);
+  const hasLargeText = useHasLargeText();
   return (
     <View
       role="radiogroup"

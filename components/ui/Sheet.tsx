@@ -6,7 +6,7 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
@@ -54,6 +54,7 @@ function SheetOverlay({
 }: Props): ReactElement {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const appearance = useSheetAppearance();
   const [footerHeight, onFooterLayout] = useMeasuredHeight();
   const scrollProps = useScrollToFocusedInput(footerHeight);
@@ -83,8 +84,9 @@ function SheetOverlay({
       </FadeView>
       <BottomSheet
         {...appearance}
-        topInset={insets.top + 8}
-        maxDynamicContentSize={maxHeight}
+        topInset={insets.top}
+        // After a window resize, BottomSheet does not move to a position exactly at `topInset`.
+        maxDynamicContentSize={maxHeight ?? windowHeight - insets.top - 8}
         enablePanDownToClose={canDragToClose}
         keyboardBlurBehavior="restore"
         footerComponent={footer ? SheetFooter : undefined}

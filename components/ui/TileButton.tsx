@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ColorName } from '@/constants/theme';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -13,14 +13,14 @@ type Props = { icon: IconName; label: string; color?: ColorName; onPress: () => 
 /** Four fit in a wrapping row, and two with large text. */
 export function TileButton({ icon, label, color, onPress }: Props): ReactElement {
   const { tw } = useTheme();
-  const isNarrow = useIsNarrowLayout(300);
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
       style={tw.style(
         'min-h-15 grow items-center justify-center gap-0.5 rounded-card border border-border bg-surface py-2',
-        isNarrow ? 'basis-2/5' : 'basis-1/5',
+        hasLargeText ? 'basis-2/5' : 'basis-1/5',
       )}
     >
       <Icon name={icon} color={color} />

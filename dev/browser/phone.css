@@ -20,6 +20,11 @@
   zoom: min(var(--font-scale), var(--max-font-scale, 1));
 }
 
+/* As on a phone, text in a row shrinks below its longest word. */
+:where([dir='auto']) {
+  min-width: 0;
+}
+
 /* As on a phone, a smaller nested text does not make its line taller. */
 [dir='auto'] > span {
   line-height: 0 !important;
@@ -34,5 +39,5 @@ input,
 textarea {
   outline: none;
   /* Scales the text but not the padding. Barlow's x-height is 0.506 em. */
-  font-size-adjust: calc(0.506 * var(--font-scale));
+  font-size-adjust: calc(0.506 * var(--font-scale)) !important;
 }

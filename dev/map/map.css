@@ -1,3 +1,8 @@
+/* Without a filter, Chromium's software compositor blanks part of a map under a sheet. */
+.maplibregl-canvas {
+  filter: opacity(1);
+}
+
 .map-marker {
   display: block;
   padding: 0;

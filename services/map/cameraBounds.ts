@@ -83,12 +83,11 @@ function getFittedBounds(points: readonly Point[], { width, height }: MapSize): 
   );
 }
 
-/** Scales `insets` down when they would cover nearly the whole map, as with large text. */
+/** Reduces insets that cover nearly the whole map. `bottom` positions the legal label, so it is last. */
 export function limitInsets({ top, bottom }: MapInsets, height: number): MapInsets {
   const availableHeight = Math.max(0, height - MIN_VISIBLE_HEIGHT);
-  if (top + bottom <= availableHeight) return { top, bottom };
-  const scale = availableHeight / (top + bottom);
-  return { top: top * scale, bottom: bottom * scale };
+  const limitedBottom = Math.min(bottom, availableHeight);
+  return { top: Math.min(top, availableHeight - limitedBottom), bottom: limitedBottom };
 }
 
 /** The bounds that realize `camera` when they are fitted into the area between the insets. */

@@ -16,7 +16,8 @@ test.describe('traffic', () => {
 
   test('directions-drive', async ({ openPhone }) => {
     const phone = await openPhone({
-      pins: [{ name: 'Studio', type: 'office', lat: 60.1708, lon: 24.9506 }],
+      fix: { lat: 60.16585, lon: 24.9381 },
+      pins: [{ name: 'Studio', type: 'office', lat: 60.1686, lon: 24.9511 }],
     });
     const { app } = phone;
     await openDirections(phone, 'Studio', 'Drive');

@@ -1,8 +1,20 @@
+import { buildSamplePins } from '@/dev/samples/samplePins';
+
 import { test } from '../e2e/support/fixtures';
 import { captureScene, defineScene } from '../e2e/support/scenes';
 
 test('map-location', async ({ openPhone }) => {
-  const phone = await openPhone({ pins: 'sample' });
+  const phone = await openPhone({
+    fix: { lat: 60.16925, lon: 24.9465 },
+    pins: [
+      ...buildSamplePins(Date.now()),
+      { name: 'Station Hotel', type: 'hotel', lat: 60.1701, lon: 24.9437 },
+      { name: 'Fish market', type: 'restaurant', lat: 60.1679, lon: 24.9444 },
+      { name: 'Accountant', type: 'office', lat: 60.1702, lon: 24.9487 },
+      { name: 'Cinema', lat: 60.171, lon: 24.9462 },
+      { name: 'Pharmacy', lat: 60.171, lon: 24.9463 },
+    ],
+  });
   await phone.app.getByRole('button', { name: /^Home · / }).waitFor();
   await phone.app.getByRole('button', { name: /^Work · / }).waitFor();
   await captureScene(phone, 'map');

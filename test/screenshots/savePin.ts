@@ -51,7 +51,6 @@ defineScene(
 
 defineScene('save-pin-quick-action', {}, async (phone) => {
   await disableToastTimeout(phone);
-  await phone.selectOption('Accuracy', '80 m');
   await phone.pressPanelButton('Pin here');
   await phone.app.getByRole('button', { name: 'Undo' }).waitFor();
 });

@@ -1,6 +1,13 @@
 import { test } from '../e2e/support/fixtures';
 import { captureScene, defineScene } from '../e2e/support/scenes';
-import { openDevices, openPin, pressButton, readCode, submitCode } from '../e2e/support/sync';
+import {
+  openDevices,
+  openPin,
+  pairDevices,
+  pressButton,
+  readCode,
+  submitCode,
+} from '../e2e/support/sync';
 
 test('pairing', async ({ openPhone }) => {
   const [phone, newPhone] = [await openPhone({ pins: 'sample' }), await openPhone()];
@@ -51,6 +58,17 @@ defineScene('recovery-code', {}, async (phone) => {
   await captureScene(phone, 'recovery-code-missing');
   await pressButton(phone, 'Create a code');
   await readCode(phone);
+});
+
+test('pin-deleted-elsewhere', async ({ openPhone }) => {
+  const [phone, otherPhone] = [await openPhone({ pins: [{ name: 'Gym' }] }), await openPhone()];
+  await pairDevices(phone, otherPhone);
+  await openPin(phone, 'Gym');
+  await openPin(otherPhone, 'Gym');
+  await pressButton(otherPhone, 'Delete');
+  await pressButton(otherPhone, 'Delete pin');
+  await phone.app.getByText('This pin has been deleted').waitFor();
+  await captureScene(phone, 'pin-deleted-elsewhere');
 });
 
 const HOTEL = { name: 'Harbour Inn', type: 'hotel', lat: 60.1676, lon: 24.9519 } as const;

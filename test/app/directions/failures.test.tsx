@@ -69,7 +69,7 @@ it('shows the cached route with its age after a timeout of 10 s', async () => {
   await advanceTime(2 * MINUTE_MS + 10 * SECOND_MS + 1);
 
   expect(screen.getByText('The route is taking too long to load')).toBeVisible();
-  expect(screen.getByText('as of 09:41')).toBeVisible();
+  expect(screen.getByText('2.1 km · as of 09:41')).toBeVisible();
 });
 
 it('keeps an itinerary readable offline after a restart, without calling it live', async () => {
