@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { buildCenterCamera, buildOverviewCamera, NEIGHBORHOOD_ZOOM } from '@/lib/mapCamera';
 import type { MapCamera } from '@/types/map';
 
-import { useCoarsePosition } from './useLocation';
+import { useCoarsePosition } from './location/useLocation';
 import { useStores } from './useStores';
 
 const FOLLOW_DISTANCE_METERS = 20;

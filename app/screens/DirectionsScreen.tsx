@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DirectionsView } from '@/components/directions/DirectionsView';
-import { useLocationUpdates } from '@/hooks/useLocation';
+import { useLocationUpdates } from '@/hooks/location/useLocation';
 import { formatCoordinates } from '@/lib/format/coordinates';
 
 import type { ScreenProps } from '../navigation/routes';

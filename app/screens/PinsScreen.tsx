@@ -11,10 +11,10 @@ import { IconTile } from '@/components/ui/IconTile';
 import { SearchField } from '@/components/ui/SearchField';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useLocationUpdates } from '@/hooks/location/useLocation';
 import { usePinList } from '@/hooks/pins/usePinList';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDefaultMode } from '@/hooks/useDefaultMode';
-import { useLocationUpdates } from '@/hooks/useLocation';
 import { useTheme } from '@/hooks/useTheme';
 import { parsePastedPlace } from '@/lib/links/pastedPlace';
 import { formatListCount } from '@/lib/pins/labels';
@@ -77,11 +77,7 @@ export function PinsScreen({ navigation }: TabScreenProps<'Pins'>): ReactElement
     <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
       {hasPins ? (
         <>
-          <TabHeader
-            title="Pins"
-            subtitle={countText}
-            accessory={<PinSortButton />}
-          />
+          <TabHeader title="Pins" subtitle={countText} accessory={<PinSortButton />} />
           <PinFilterBar filter={filter} onChange={setFilter} />
         </>
       ) : (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLocationAccessAction } from '@/hooks/location/useLocationAccessAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLocationAccessAction } from '@/hooks/useLocationAccessAction';
 import { useTheme } from '@/hooks/useTheme';
 import { describeRouteFailure } from '@/lib/routes/failures';
 import type { RouteFailure } from '@/types/route';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TRAVEL_MODE_LABELS } from '@/constants/labels';
-import { useLocationAccessAction } from '@/hooks/useLocationAccessAction';
+import { useLocationAccessAction } from '@/hooks/location/useLocationAccessAction';
 import { useTheme } from '@/hooks/useTheme';
 import type { RouteFailure } from '@/types/route';
 import type { TravelMode } from '@/types/travel';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { usePositionFix } from '@/hooks/location/useLocation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { usePositionFix } from '@/hooks/useLocation';
 import { usePreference } from '@/hooks/usePreference';
 import { useTheme } from '@/hooks/useTheme';
 import { expandUnits } from '@/lib/format/quantity';

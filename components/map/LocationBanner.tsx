@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useLocationAccess } from '@/hooks/useLocation';
-import { useLocationAccessAction } from '@/hooks/useLocationAccessAction';
+import { useLocationAccess } from '@/hooks/location/useLocation';
+import { useLocationAccessAction } from '@/hooks/location/useLocationAccessAction';
 import { useServices } from '@/hooks/useServices';
 
 import { Banner } from '../ui/Banner';

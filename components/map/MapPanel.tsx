@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLocationAccess } from '@/hooks/location/useLocation';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import { useLocationAccess } from '@/hooks/useLocation';
 import { useMeetMeHere } from '@/hooks/useMeetMeHere';
 import { useTheme } from '@/hooks/useTheme';
 import { canLocate } from '@/lib/locationAccess';

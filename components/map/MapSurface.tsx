@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { OVERLAY_MAX_FONT_SCALE } from '@/constants/theme';
+import { useLocationAccess } from '@/hooks/location/useLocation';
 import { useIsScreenVisible } from '@/hooks/useEnvironment';
-import { useLocationAccess } from '@/hooks/useLocation';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { canLocate } from '@/lib/locationAccess';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useLocationAccess } from '@/hooks/location/useLocation';
 import { usePins } from '@/hooks/pins/usePins';
-import { useLocationAccess } from '@/hooks/useLocation';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { canLocate } from '@/lib/locationAccess';

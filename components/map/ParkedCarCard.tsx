@@ -3,9 +3,9 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useDistanceText } from '@/hooks/location/useLocation';
 import { usePins } from '@/hooks/pins/usePins';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import { useDistanceText } from '@/hooks/useLocation';
 import { useNow } from '@/hooks/useNow';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MISSING_VALUE, PIN_TYPE_LABELS } from '@/constants/labels';
+import { useDistanceText } from '@/hooks/location/useLocation';
 import { useSlotLabels } from '@/hooks/pins/useSlotLabels';
-import { useDistanceText } from '@/hooks/useLocation';
 import { useTheme } from '@/hooks/useTheme';
 import { expandUnits } from '@/lib/format/quantity';
 import { formatPinLocation } from '@/lib/pins/labels';

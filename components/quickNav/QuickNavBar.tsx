@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useLocationAccess } from '@/hooks/location/useLocation';
 import { useQuickNavSlot } from '@/hooks/settings/useQuickNavSlot';
-import { useLocationAccess } from '@/hooks/useLocation';
 import { useTheme } from '@/hooks/useTheme';
 import { canLocate } from '@/lib/locationAccess';
 import { buildFailureReadout } from '@/lib/quickNav/readout';

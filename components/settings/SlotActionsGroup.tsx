@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { QUICK_NAV_LABELS } from '@/constants/labels';
+import { useLocationAccess } from '@/hooks/location/useLocation';
 import { useSlotDescription } from '@/hooks/settings/useQuickNavSlot';
 import type { SlotActions } from '@/hooks/settings/useSlotActions';
-import { useLocationAccess } from '@/hooks/useLocation';
 import { useTheme } from '@/hooks/useTheme';
 import { canLocate } from '@/lib/locationAccess';
 import type { QuickNavSlot } from '@/types/quickNav';

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { FollowedRoute } from '@/hooks/directions/useFollowedRoute';
-import { useCoarsePosition } from '@/hooks/useLocation';
+import { useCoarsePosition } from '@/hooks/location/useLocation';
 import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import { formatAsOf } from '@/lib/format/date';

@@ -10,8 +10,8 @@ import { SECOND_MS } from '@/lib/time';
 import { toRouteFailure } from '@/stores/routes/routeErrors';
 import type { RouteQuery, RouteResult } from '@/types/route';
 
+import { useCoarsePosition } from '../location/useLocation';
 import { useIsForeground, useIsOnline } from '../useEnvironment';
-import { useCoarsePosition } from '../useLocation';
 import { useNow } from '../useNow';
 import { useStores } from '../useStores';
 

@@ -8,7 +8,7 @@ import { isOffRoute } from '@/lib/trip/progress';
 import type { RouteOption, RouteQuery, RouteSelection } from '@/types/route';
 import type { Trip } from '@/types/trip';
 
-import { useCoarsePosition } from '../useLocation';
+import { useCoarsePosition } from '../location/useLocation';
 import { useStores } from '../useStores';
 import { type RouteState, useCachedRoute } from './useCachedRoute';
 

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { decodeGeometry } from '@/lib/routes/geometry';
 import type { MapCamera } from '@/types/map';
 
-import { useCoarsePosition } from '../useLocation';
+import { useCoarsePosition } from '../location/useLocation';
 import type { Directions } from './useDirections';
 
 const POSITION_THRESHOLD_METERS = 100;

@@ -7,9 +7,9 @@ import { createFeedbackMessage } from '@/lib/feedback/messages';
 import { describeWriteError } from '@/lib/pins/errors';
 import type { FeedbackDraft, FeedbackMessage } from '@/types/feedback';
 
+import { useLocationAccess } from '../location/useLocation';
 import { usePins } from '../pins/usePins';
 import { useIsSyncEnabled } from '../sync/useSyncProgress';
-import { useLocationAccess } from '../useLocation';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 

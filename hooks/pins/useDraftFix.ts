@@ -4,7 +4,7 @@ import { describeFixWarning, FIX_TIMEOUT_MS, isFixFresh, refineFix } from '@/lib
 import { SECOND_MS } from '@/lib/time';
 import type { PositionFix } from '@/types/geo';
 
-import { usePositionFix } from '../useLocation';
+import { usePositionFix } from '../location/useLocation';
 import { useNow } from '../useNow';
 import { usePreference } from '../usePreference';
 import { useStores } from '../useStores';

@@ -4,7 +4,7 @@ import { filterPins, type PinFilter } from '@/lib/pins/search';
 import { sortPins } from '@/lib/pins/sort';
 import type { Pin } from '@/types/pin';
 
-import { useCoarsePosition } from '../useLocation';
+import { useCoarsePosition } from '../location/useLocation';
 import { usePreference } from '../usePreference';
 import { usePins } from './usePins';
 import { useSearchKeyPrecomputation } from './useSearchKeyPrecomputation';

@@ -1,6 +1,6 @@
+import { useServices } from '../useServices';
+import { useStores } from '../useStores';
 import { useLocationAccess } from './useLocation';
-import { useServices } from './useServices';
-import { useStores } from './useStores';
 
 /** The button that gives the app access to the position; null when it has access. */
 export function useLocationAccessAction(): { label: string; onPress: () => void } | null {

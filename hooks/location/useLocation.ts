@@ -5,9 +5,9 @@ import { formatDistance } from '@/lib/format/distance';
 import { getDistanceMeters } from '@/lib/geo';
 import type { LocationAccess, Point, PositionFix } from '@/types/geo';
 
-import { useIsScreenVisible } from './useEnvironment';
-import { usePreference } from './usePreference';
-import { useStores } from './useStores';
+import { useIsScreenVisible } from '../useEnvironment';
+import { usePreference } from '../usePreference';
+import { useStores } from '../useStores';
 
 export function useLocationAccess(): LocationAccess {
   return useStore(useStores().location, (state) => state.access);
