@@ -26,6 +26,12 @@ def test_time_zone_gives_the_access_rules(import_osm, client, tmp_path):
     assert post_route(client, (900, 900), (1100, 1000), "walk").json()["distanceMeters"] < 310
 
 
+def test_time_zone_that_links_to_another_country_is_imported(import_osm, client, town_osm_path):
+    import_osm(town_osm_path, time_zone="Europe/Zagreb")
+
+    assert post_route(client, mode="drive").status_code == 200
+
+
 def test_boundary_file_overrides_the_time_zones_driving_side(import_osm, client, tmp_path):
     osm = build_town()
     next(way for way in osm.ways if "junction" in way.tags).nodes.reverse()

@@ -1,10 +1,10 @@
 """The country of a region, derived from its time zone."""
 
 from dataclasses import dataclass
-from importlib.resources import files
 from zoneinfo import ZoneInfo
 
 from pinward.errors import DataImportError
+from pinward.regions.time_zones import read_tzdata_table
 
 LEFT_HAND_TRAFFIC_CODES = (
     "AG AI AU BB BD BM BN BS BT BW CC CK CX CY DM FJ FK GB GD GG GS GY HK ID IE IM IN JE JM JP KE "
@@ -33,8 +33,8 @@ class Country:
 
 def find_country(time_zone: ZoneInfo) -> Country | None:
     """Return None for UTC and for legacy aliases such as US/Eastern."""
-    names_by_code = {row[0]: row[1] for row in _read_tzdata_table("iso3166.tab")}
-    for iso_code, _coordinates, zone_name, *_comment in _read_tzdata_table("zone.tab"):
+    names_by_code = {row[0]: row[1] for row in read_tzdata_table("iso3166.tab")}
+    for iso_code, _coordinates, zone_name, *_comment in read_tzdata_table("zone.tab"):
         if zone_name == time_zone.key:
             return Country(iso_code, names_by_code[iso_code])
     return None
@@ -48,8 +48,3 @@ def require_country(time_zone: ZoneInfo) -> Country:
             f"Pass the country's own zone, such as America/New_York, or pass --boundary."
         )
     return country
-
-
-def _read_tzdata_table(file_name: str) -> list[list[str]]:
-    lines = files("tzdata.zoneinfo").joinpath(file_name).read_text("utf-8").splitlines()
-    return [line.split("\t") for line in lines if not line.startswith("#")]

@@ -11,6 +11,8 @@ from contextlib import closing
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
+from pinward.regions.time_zones import find_canonical_name
+
 WGS84_SRID = 4326
 POLYGON_TYPE = 3
 MULTIPOLYGON_TYPE = 6
@@ -18,6 +20,8 @@ WORLD_RING = [(-180, -90), (-180, 90), (180, 90), (180, -90), (-180, -90)]
 
 
 def write_time_zone_database(admin_path: Path, output_path: Path, time_zone: ZoneInfo) -> None:
+    # The tile builder aborts on most names that are links.
+    name = find_canonical_name(time_zone)
     # The admin database supplies the SpatiaLite metadata tables.
     shutil.copyfile(admin_path, output_path)
     with closing(sqlite3.connect(output_path)) as database, database:
@@ -26,9 +30,7 @@ def write_time_zone_database(admin_path: Path, output_path: Path, time_zone: Zon
             CREATE VIRTUAL TABLE idx_tz_world_geom USING rtree(pkid, xmin, xmax, ymin, ymax);
             INSERT INTO idx_tz_world_geom VALUES (1, -180, 180, -90, 90);
         """)
-        database.execute(
-            "INSERT INTO tz_world VALUES (1, ?, ?)", (time_zone.key, _encode_world_geometry())
-        )
+        database.execute("INSERT INTO tz_world VALUES (1, ?, ?)", (name, _encode_world_geometry()))
         database.execute(
             "INSERT INTO geometry_columns VALUES ('tz_world', 'geom', ?, 2, ?, 1)",
             (MULTIPOLYGON_TYPE, WGS84_SRID),
