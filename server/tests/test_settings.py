@@ -21,3 +21,9 @@ def test_malformed_url_is_reported_without_its_password(run_command, variable, s
 
     assert result.output.startswith(f"Error: Environment variable {variable}")
     assert "secret" not in result.output
+
+
+def test_smtp_password_that_smtplib_cannot_send_is_reported(run_command):
+    result = run_command("list-regions", env={"PINWARD_SMTP_PASSWORD": "pässword"})
+
+    assert "PINWARD_SMTP_PASSWORD" in result.output

@@ -8,3 +8,14 @@ def test_schedule_names_exactly_the_defined_tasks(settings):
 
     defined_tasks = {name for name in app.tasks if not name.startswith("celery.")}
     assert set(app.conf.beat_schedule) == defined_tasks
+
+
+def test_log_of_a_failed_task_omits_the_exception_message(settings, caplog):
+    @create_celery_app(settings).task(shared=False)
+    def raise_error():
+        raise ValueError("Harbour Inn")
+
+    raise_error.apply()
+
+    [message] = caplog.messages
+    assert "Harbour Inn" not in message

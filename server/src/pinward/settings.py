@@ -63,6 +63,13 @@ class Settings(DatabaseSettings):
             raise ValueError("must be redis://user:password@host:port/index") from error
         return url
 
+    @field_validator("smtp_password")
+    @classmethod
+    def check_smtp_password(cls, password: SecretStr) -> SecretStr:
+        if not password.get_secret_value().isascii():
+            raise ValueError("must be ASCII, which is all that smtplib sends")
+        return password
+
     @field_validator("feedback_sender", "feedback_recipient")
     @classmethod
     def require_address_with_smtp(cls, address: str | None, info: ValidationInfo) -> str | None:

@@ -43,6 +43,15 @@ def create_celery_app(settings: Settings) -> Celery:
     return app
 
 
+def redact_task_failure(record: logging.LogRecord) -> bool:
+    """Celery repeats a task's exception in the message, where the formatter cannot omit it."""
+    record.msg = record.msg.replace(": %(exc)s", "")
+    return True
+
+
+logging.getLogger("celery.app.trace").addFilter(redact_task_failure)
+
+
 @setup_logging.connect
 def configure_logging(**_options: object) -> None:
     logging.config.dictConfig(LOG_CONFIG)
