@@ -78,7 +78,11 @@ def request_trips(region: Region, request: ValhallaRequest) -> list[Trip]:
         "search_cutoff": MAIN_NETWORK_SNAP_METERS[request["costing"]],
     }
     locations = [location | snap_options for location in request["locations"]]
-    return _request_trips_once(region, request | {"locations": locations})
+    try:
+        return _request_trips_once(region, request | {"locations": locations})
+    except ApiError as error:
+        # Both ends are covered, even if one is beyond the shorter cutoff.
+        raise ApiError("no_route", error.message) from error
 
 
 def _request_trips_once(region: Region, request: ValhallaRequest) -> list[Trip]:
