@@ -18,6 +18,8 @@ from pinward.worker import run_worker
 
 # On a busy host, uvicorn's default of 5 s kills each process while it is still importing.
 PROCESS_RESPONSE_TIMEOUT_SECONDS = 60
+# Longer than a proxy keeps an idle connection, or a request can be sent on one that is closing.
+KEEP_ALIVE_SECONDS = 130
 # A client sends only its token. The default would buffer 16 MiB before authentication.
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 
@@ -49,6 +51,7 @@ def serve_api(
         port=port,
         workers=processes,
         timeout_worker_healthcheck=PROCESS_RESPONSE_TIMEOUT_SECONDS,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         forwarded_allow_ips=settings.trusted_proxies,
         log_config=LOG_CONFIG,

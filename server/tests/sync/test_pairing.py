@@ -47,14 +47,19 @@ def test_join_revokes_the_old_token(phone, tablet):
     assert not tablet_before_join.is_authorized()
 
 
-def test_join_erases_a_collection_left_without_devices(phone, tablet, register_device, session):
+def test_join_erases_a_collection_left_without_devices(phone, tablet, session):
+    response = tablet.redeem_code(phone.create_code()).json()
+
+    assert response["isOldCollectionErased"]
+    assert session.scalar(select(func.count(Collection.id))) == 1
+
+
+def test_join_erases_the_recovery_code_of_an_erased_collection(phone, tablet, register_device):
     old_recovery_code = tablet.create_code("recovery")
 
     response = tablet.redeem_code(phone.create_code()).json()
 
-    assert response["isOldCollectionErased"]
     assert response["isOldRecoveryCodeErased"]
-    assert session.scalar(select(func.count(Collection.id))) == 1
     assert register_device().redeem_code(old_recovery_code).json()["code"] == "invalid_code"
 
 

@@ -48,7 +48,7 @@ def build_transfers(
             platforms[station].append(stop)
     rules_by_pair = _expand_station_rules(rules, platforms)
     street_walks = _route_nearby_stops(points, served_stops, router)
-    # The feed vouches for these pairs, even where the map has no corridor between the platforms.
+    # The feed connects these pairs, even where the map has no corridor between the platforms.
     declared_pairs = {
         *((stop, stop) for stop in served_stops),
         *(pair for group in platforms.values() for pair in permutations(group, 2)),
