@@ -10,6 +10,7 @@ export function DeletedPinNotice({ onBack }: { onBack: () => void }): ReactEleme
     <StateMessage
       illustration={<IconTile icon="map-marker-remove-outline" size={48} />}
       title="This pin has been deleted"
+      message="Your other pins are in the Pins list."
     >
       <Button label="Go back" onPress={onBack} />
     </StateMessage>

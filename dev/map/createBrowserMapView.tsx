@@ -96,7 +96,11 @@ function BrowserMap(props: BrowserMapProps): ReactElement {
         ))}
       <span
         className="map-attribution"
-        style={{ bottom: insets.bottom, color: colors.textSecondary }}
+        style={{
+          bottom: insets.bottom,
+          color: colors.textSecondary,
+          background: MAP_COLORS[colorScheme].land,
+        }}
       >
         Map data © OpenStreetMap
       </span>

@@ -1,6 +1,6 @@
-/* Without a filter, Chromium's software compositor blanks part of a map under a sheet. */
+/* Chromium's software compositor blanks a strip of an axis-aligned canvas that a sheet overlaps. */
 .maplibregl-canvas {
-  filter: opacity(1);
+  rotate: 0.001deg;
 }
 
 .map-marker {
@@ -37,6 +37,8 @@
   position: absolute;
   left: 12px;
   margin-bottom: 4px;
+  padding: 1px 4px;
+  border-radius: 2px;
   font: 10px Barlow_500Medium;
   pointer-events: none;
 }
