@@ -16,14 +16,14 @@ test('congestion from a feed raises the ETA and offers a detour', async ({ openP
 
   await phone.selectOption('Shown route', 'congested');
 
-  await expect(app.getByText(/^\d+ min faster$/)).toBeVisible();
-  await expect(app.getByText(/^\+\d+ min traffic$/)).toBeVisible();
+  await expect(app.getByText(/^\d+\smin faster$/)).toBeVisible();
+  await expect(app.getByText(/^\+\d+\smin traffic$/)).toBeVisible();
   const congestedMinutes = await readEtaMinutes();
   expect(congestedMinutes).toBeGreaterThan(freeFlowMinutes);
 
   await app.getByRole('button', { name: 'Take detour' }).click();
 
-  await expect(app.getByText(/^\d+ min faster$/)).toBeHidden();
+  await expect(app.getByText(/^\d+\smin faster$/)).toBeHidden();
   expect(await readEtaMinutes()).toBeLessThanOrEqual(congestedMinutes - 3);
   expect(await steps.innerText()).not.toBe(freeFlowSteps);
 });
