@@ -4,6 +4,7 @@ from contextlib import contextmanager
 import pytest
 from anyio.to_thread import current_default_thread_limiter, run_sync
 
+from pinward.settings import count_routing_threads
 from tests.geocoding.geocode_requests import post_reverse_geocode
 from tests.routing.route_requests import post_route
 
@@ -61,3 +62,10 @@ def test_routing_resumes_when_the_pool_drains(app, client):
         post_route(client)
 
     assert post_route(client).status_code == 200
+
+
+@pytest.mark.parametrize(("process_count", "expected_count"), [(1, 8), (4, 4), (32, 1)])
+def test_processes_share_the_cores(monkeypatch, process_count, expected_count):
+    monkeypatch.setattr("os.cpu_count", lambda: 16)
+
+    assert count_routing_threads(process_count) == expected_count

@@ -1,5 +1,6 @@
 """The FastAPI application factory."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager, closing
 from importlib.metadata import version
@@ -55,6 +56,9 @@ def create_app(resources: Resources | None = None) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    if resources is None:
+        # Each full collection would otherwise pause all requests to scan the imported modules.
+        gc.freeze()
     return app
 
 

@@ -1,6 +1,7 @@
 """The `pinward` command."""
 
 import json
+import os
 from pathlib import Path
 from typing import Annotated
 
@@ -11,7 +12,7 @@ from pinward.app import create_app
 from pinward.command_errors import report_command_errors
 from pinward.logs import LOG_CONFIG
 from pinward.regions.commands import app as region_commands
-from pinward.settings import Settings
+from pinward.settings import Settings, count_routing_threads
 from pinward.traffic.commands import app as traffic_commands
 from pinward.transit.commands import app as realtime_commands
 from pinward.worker import run_worker
@@ -43,6 +44,9 @@ def serve_api(
 ) -> None:
     """Serve the API."""
     settings = Settings()
+    if "routing_threads" not in settings.model_fields_set:
+        # Each process reads its settings from the environment that it inherits.
+        os.environ["PINWARD_ROUTING_THREADS"] = str(count_routing_threads(processes))
     typer.echo(f"Starting the API on http://{host}:{port}")
     uvicorn.run(
         "pinward.app:create_app",

@@ -1,5 +1,6 @@
 """Settings from environment variables. docs/operations.md describes each."""
 
+import math
 import os
 from pathlib import Path
 from typing import Literal
@@ -11,6 +12,12 @@ from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
 ENVIRONMENT_PREFIX = "PINWARD_"
+MAX_DEFAULT_ROUTING_THREADS = 8
+
+
+def count_routing_threads(process_count: int) -> int:
+    """Return one process's share of the cores. More threads only compete for its GIL."""
+    return min(math.ceil((os.cpu_count() or 1) / process_count), MAX_DEFAULT_ROUTING_THREADS)
 
 
 class DatabaseSettings(BaseSettings):
@@ -41,9 +48,9 @@ class Settings(DatabaseSettings):
 
     trusted_proxies: str = Field("127.0.0.1,::1", description="Comma-separated IPs or networks.")
     lookups_per_minute: PositiveInt = 600
-    routing_threads: PositiveInt = min(os.cpu_count() or 1, 8)
+    routing_threads: PositiveInt = count_routing_threads(process_count=1)
     routing_queue_size: PositiveInt = 64
-    database_threads: PositiveInt = 6
+    database_threads: PositiveInt = 3
     database_queue_size: PositiveInt = 256
 
     smtp_host: str = ""

@@ -60,7 +60,8 @@ class RateLimiter:
     async def enforce(self, limit: RateLimit, key: str) -> None:
         """Count one request for `key`. Raise ApiError when it exceeds `limit`."""
         rate = parse(limit.rate)
-        key_hash = hmac.digest(self._key_secret, f"{limit.name}:{key}".encode(), "sha256").hex()
+        # hmac.digest() releases the GIL, for which the event loop then waits behind each thread.
+        key_hash = hmac.new(self._key_secret, f"{limit.name}:{key}".encode(), "sha256").hexdigest()
         try:
             is_allowed = await self._strategy.hit(rate, limit.name, key_hash)
             self._is_redis_down = False
