@@ -1,6 +1,5 @@
 """The Celery application and its periodic tasks."""
 
-import gc
 import logging.config
 import socket
 
@@ -60,8 +59,6 @@ def configure_logging(**_options: object) -> None:
 
 def run_worker(settings: Settings) -> None:
     """Run the scheduler and the tasks until SIGINT or SIGTERM."""
-    # Parsing a feed triggers full collections, which would each scan the imported modules.
-    gc.freeze()
     create_celery_app(settings).worker_main(
         [
             "--quiet",
