@@ -16,9 +16,13 @@ export type MapLine = {
   isDotted?: boolean;
 };
 
-/** `zoom` is the Web Mercator level at which the world is 256 * 2^zoom dp wide. */
+/**
+ * `zoom` is the Web Mercator level at which the world is 256 * 2^zoom dp wide.
+ * `sideInset` is the width in dp that stays free of markers on each side.
+ */
 export type MapCamera =
-  { kind: 'center'; center: Point; zoom: number } | { kind: 'fit'; points: readonly Point[] };
+  | { kind: 'center'; center: Point; zoom: number }
+  | { kind: 'fit'; points: readonly Point[]; sideInset?: number };
 
 /** `west` is greater than `east` when the viewport crosses the antimeridian. */
 export type MapViewport = {

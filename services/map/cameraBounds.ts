@@ -67,7 +67,12 @@ function getCenteredBounds(center: Point, zoom: number, width: number): MapBound
   return createBounds(center.lon, width * degreesPerDp, y - degreesPerDp, y + degreesPerDp);
 }
 
-function getFittedBounds(points: readonly Point[], { width, height }: MapSize): MapBounds {
+/** Fits `points` into an area of `width` by `height` in the middle of the map. */
+function getFittedBounds(
+  points: readonly Point[],
+  { width, height }: MapSize,
+  mapWidth: number,
+): MapBounds {
   const x = getLongitudeRange(points);
   const y = getRange(points.map(({ lat }) => projectLatitude(lat)));
   const degreesPerDp = Math.max(
@@ -77,7 +82,7 @@ function getFittedBounds(points: readonly Point[], { width, height }: MapSize): 
   );
   return createBounds(
     (x.min + x.max) / 2,
-    width * degreesPerDp,
+    mapWidth * degreesPerDp,
     y.min - FIT_MARGIN.bottom * degreesPerDp,
     y.max + FIT_MARGIN.top * degreesPerDp,
   );
@@ -95,5 +100,6 @@ export function getCameraBounds(camera: MapCamera, size: MapSize, insets: MapIns
   if (camera.kind === 'center') return getCenteredBounds(camera.center, camera.zoom, size.width);
   if (camera.points.length === 0) return getCenteredBounds({ lat: 0, lon: 0 }, 0, size.width);
   const height = Math.max(MIN_VISIBLE_HEIGHT, size.height - insets.top - insets.bottom);
-  return getFittedBounds(camera.points, { width: size.width, height });
+  const width = size.width - 2 * (camera.sideInset ?? 0);
+  return getFittedBounds(camera.points, { width, height }, size.width);
 }

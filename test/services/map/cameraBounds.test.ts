@@ -42,6 +42,14 @@ it('leaves room for a marker image above the northernmost point', () => {
   expect(bounds.measureHeight(60.3, bounds.north)).toBeGreaterThan(48);
 });
 
+it('keeps the easternmost point out of the side inset', () => {
+  const points = [HELSINKI, { ...HELSINKI, lon: 25.2 }];
+
+  const { west, east } = getCameraBounds({ kind: 'fit', points, sideInset: 60 }, SIZE, NO_INSETS);
+
+  expect(((east - 25.2) / (east - west)) * SIZE.width).toBeGreaterThan(60);
+});
+
 it('takes the short way across the antimeridian', () => {
   const { west, east } = fitPoints([
     { lat: -17, lon: 179 },
