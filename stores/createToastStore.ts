@@ -5,7 +5,7 @@ import { describeWriteError } from '@/lib/pins/errors';
 import type { ReadableStore } from './ReadableStore';
 
 // Toasts stack, so that a second delete does not take away the first one's Undo.
-const MAX_TOAST_COUNT = 3;
+export const MAX_VISIBLE_TOAST_COUNT = 3;
 
 type ToastContent = {
   message: string;
@@ -27,10 +27,10 @@ export type ToastStore = ReadableStore<{ toasts: readonly Toast[] }> & {
   dismissToast(toastId: number): void;
 };
 
-/** Evicts the oldest toast, preferring one without actions. */
+/** Evicts the oldest toast without actions. One with actions is hidden until there is room again. */
 function evictToastIfFull(toasts: Toast[]): Toast[] {
-  if (toasts.length < MAX_TOAST_COUNT) return toasts;
-  const evictedToast = toasts.find(({ actions }) => !actions) ?? toasts[0];
+  if (toasts.length < MAX_VISIBLE_TOAST_COUNT) return toasts;
+  const evictedToast = toasts.find(({ actions }) => !actions);
   return toasts.filter((toast) => toast !== evictedToast);
 }
 

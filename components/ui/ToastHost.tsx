@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
+import { MAX_VISIBLE_TOAST_COUNT } from '@/stores/createToastStore';
 
 import { PassThroughView } from './PassThroughView';
 import { ToastView } from './ToastView';
@@ -14,7 +15,10 @@ export function ToastHost(): ReactElement {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const toasts = useStore(useStores().toasts, (state) => state.toasts);
-  const [bottomToasts, topToasts] = partition(toasts, (toast) => toast.placement === 'bottom');
+  const [bottomToasts, topToasts] = partition(
+    toasts.slice(-MAX_VISIBLE_TOAST_COUNT),
+    (toast) => toast.placement === 'bottom',
+  );
   const stackStyle = tw`absolute inset-x-3 gap-2`;
   return (
     <>

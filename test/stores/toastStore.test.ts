@@ -22,8 +22,8 @@ it('drops a toast without actions before an older Undo', () => {
   expect(messages).toEqual(['Deleted Gym', 'B', 'C']);
 });
 
-it('shows an error after three toasts with actions', () => {
+it('adds an error to three toasts with actions without dropping an Undo', () => {
   const messages = showToasts(UNDO_TOAST, UNDO_TOAST, UNDO_TOAST, { message: 'Error' });
 
-  expect(messages).toEqual(['Deleted Gym', 'Deleted Gym', 'Error']);
+  expect(messages).toEqual(['Deleted Gym', 'Deleted Gym', 'Deleted Gym', 'Error']);
 });
