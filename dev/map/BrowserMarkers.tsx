@@ -1,4 +1,4 @@
-import { type Map as MapLibreMap, Marker } from 'maplibre-gl';
+import { type Map as GlMap, Marker } from 'maplibre-gl';
 import { type ReactElement, type ReactNode, useEffect, useId, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { useStore } from 'zustand';
@@ -14,7 +14,7 @@ import type { FakeLocationService } from '../fakes/createFakeLocationService';
 import { toPoint } from './mapEvents';
 
 type MapOverlayProps = {
-  map: MapLibreMap;
+  map: GlMap;
   point: Point;
   offsetY?: number;
   zIndex?: number;
@@ -60,7 +60,7 @@ function drawMarker(marker: MapMarker, colors: ThemeColors): string {
 }
 
 type BrowserMarkerProps = {
-  map: MapLibreMap;
+  map: GlMap;
   marker: MapMarker;
   colors: ThemeColors;
   onPress?: (markerId: string) => void;
@@ -91,7 +91,7 @@ export function BrowserMarker(props: BrowserMarkerProps): ReactElement {
   );
 }
 
-type UserDotProps = { map: MapLibreMap; location: FakeLocationService; color: string };
+type UserDotProps = { map: GlMap; location: FakeLocationService; color: string };
 
 export function UserDot({ map, location, color }: UserDotProps): ReactElement | null {
   const fix = useStore(location.state, (state) => state.fix);

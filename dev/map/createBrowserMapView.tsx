@@ -1,7 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import './map.css';
 
-import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
+import { Map as GlMap, setWorkerUrl } from 'maplibre-gl';
 import { type ComponentType, type ReactElement, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -33,7 +33,7 @@ type BrowserMapProps = MapViewProps & {
 function BrowserMap(props: BrowserMapProps): ReactElement {
   const { colorScheme, insets, isStatic, lines, location, regionUrl, size } = props;
   const colors = THEME_COLORS[colorScheme];
-  const [map, setMap] = useState<MapLibreMap | null>(null);
+  const [map, setMap] = useState<GlMap | null>(null);
 
   useEffect(() => {
     map?.setStyle(buildMapStyle(regionUrl, colorScheme, lines ?? []));
@@ -60,7 +60,7 @@ function BrowserMap(props: BrowserMapProps): ReactElement {
 
   const mountMap = useCallback(
     (container: HTMLDivElement) => {
-      const instance = new MapLibreMap({
+      const instance = new GlMap({
         container,
         style: { version: 8, sources: {}, layers: [], transition: { duration: 0 } },
         attributionControl: false,

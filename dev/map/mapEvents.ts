@@ -1,4 +1,4 @@
-import type { LngLat, Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
+import type { LngLat, Map as GlMap, MapMouseEvent } from 'maplibre-gl';
 
 import type { MapSize } from '@/services/map/cameraBounds';
 import { toViewport } from '@/services/map/regions';
@@ -13,7 +13,7 @@ export function toPoint(position: LngLat): Point {
   return { lat, lon: lng };
 }
 
-function getViewport(map: MapLibreMap, size: MapSize): MapViewport {
+function getViewport(map: GlMap, size: MapSize): MapViewport {
   const { lat, lon } = toPoint(map.getCenter());
   const bounds = map.getBounds();
   const { top = 0, bottom = 0 } = map.getPadding();
@@ -36,7 +36,7 @@ function findLineId({ target: map, point: { x, y } }: MapMouseEvent): string | u
 
 /** Translates MapLibre's events to the callbacks that `getProps` returns at the time. */
 export function addMapListeners(
-  map: MapLibreMap,
+  map: GlMap,
   getProps: () => MapViewProps & { size: MapSize },
 ): void {
   let longPressTimer: number | undefined;
