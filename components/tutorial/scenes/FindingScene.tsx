@@ -45,12 +45,7 @@ function ResultCard({ type, name, note, distance }: (typeof RESULTS)[number]): R
     <Card isFloating style={tw`flex-row items-center gap-3 p-3`}>
       <IconTile {...PIN_TYPE_STYLES[type]} size={44} />
       <View style={tw`flex-1`}>
-        <SceneText variant="rowTitle">
-          <SceneText variant="rowTitle" color="onAccent" style={tw`bg-accent`}>
-            {QUERY}
-          </SceneText>
-          {name.slice(QUERY.length)}
-        </SceneText>
+        <SceneText variant="rowTitle">{name}</SceneText>
         <SceneText variant="secondary" color="textSecondary">
           {note}
         </SceneText>
