@@ -99,6 +99,14 @@ def test_journey_changes_between_two_service_days(client, import_feeds):
     assert route["legs"][-1]["arriveAt"] == "2027-02-02T00:09:00+02:00"
 
 
+def test_first_ride_of_the_next_day_is_offered_instead_of_a_long_walk(client, import_feeds):
+    import_feeds(build_feed("A 08:10, Airport 08:20"))
+
+    route = request_route(client, destination="Airport", departAt="2027-02-01T23:55:00+02:00")
+
+    assert route["legs"][0]["departAt"] == "2027-02-02T08:10:00+02:00"
+
+
 def test_ride_spans_a_clock_change(client, clock, import_feeds):
     import_feeds(build_feed("A 26:55, D 27:05"))
     clock.now = make_time("02:50", "2027-03-28")

@@ -15,6 +15,8 @@ MAX_STOP_DISTANCE_METERS = 1500
 MAX_FEWER_CHANGES_LAG_SECONDS = 30 * 60
 """How much later than the earliest arrival an itinerary with fewer changes may arrive."""
 MAX_WALKING_LAG_SECONDS = 60 * 60
+MAX_DIRECT_WALK_SECONDS = 45 * 60
+"""Past this direct walk, MAX_WALKING_LAG_SECONDS does not apply: any wait is offered."""
 MAX_WALKING_SHARE = 2 / 3
 """An itinerary that is slower than a direct walk may include this share of its walking."""
 
@@ -111,12 +113,12 @@ class ItineraryPlanner:
         return timely_journeys[:1] + timely_journeys[1:][-1:]
 
     def _is_better_than_walking(self, itinerary: Itinerary, requested_time: int) -> bool:
-        """Return whether it beats a direct walk, or saves walking and is not far behind."""
+        """Return whether it beats a direct walk, or saves enough walking to be worth the wait."""
         total_seconds = itinerary.arrival_time - requested_time
         walk_seconds = itinerary.access.seconds + itinerary.egress.seconds
+        lag_limit_seconds = min(total_seconds - MAX_WALKING_LAG_SECONDS, MAX_DIRECT_WALK_SECONDS)
         break_even_seconds = min(
-            total_seconds,
-            max(walk_seconds / MAX_WALKING_SHARE, total_seconds - MAX_WALKING_LAG_SECONDS),
+            total_seconds, max(walk_seconds / MAX_WALKING_SHARE, lag_limit_seconds)
         )
         if self._straight_meters / WALK_METERS_PER_SECOND > break_even_seconds:
             return True
