@@ -9,12 +9,12 @@ type SavePin = (edit: PinEdit, address: string | null, pinId?: string) => Promis
 /** The function resolves after the write, and never waits for the address lookup. */
 export function useSavePin(): SavePin {
   const { device, haptics } = useServices();
-  const { addresses, pins, toasts } = useStores();
+  const { addresses, pins } = useStores();
   return async (edit, address, pinId = device.createUuid()) => {
     const pin = createPin(pinId, edit, address, Date.now());
     await pins.addPins([pin]);
     haptics.playHaptic('success');
-    addresses.completeNewPin(pin).catch(toasts.showWriteError);
+    if (address === null) void addresses.fillPinAddress(pin);
     return pin;
   };
 }

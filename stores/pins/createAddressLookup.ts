@@ -16,10 +16,11 @@ export const MAX_BACKFILL_COUNT = 20;
 
 export type AddressLookup = {
   getQueryOptions(point: Point): UseQueryOptions<GeocodedAddress>;
-  /** Looks up and stores the pin's address. Resolves with null on failure, and never rejects. */
+  /**
+   * Stores the pin's address, and replaces the coordinates in its default name with the street.
+   * Resolves with null on failure, and never rejects.
+   */
   fillPinAddress(pin: Pin): Promise<GeocodedAddress | null>;
-  /** As `fillPinAddress`, and renames a pin that was saved with coordinates in its default name. */
-  completeNewPin(pin: Pin): Promise<void>;
   /** Fills the missing addresses of the most recent pins, one request at a time. */
   backfillAddresses(): Promise<void>;
 };
@@ -39,21 +40,10 @@ export function createAddressLookup(
     });
   }
 
-  async function fillPinAddress(pin: Pin): Promise<GeocodedAddress | null> {
-    try {
-      const result = await queryClient.query(getQueryOptions(pin));
-      if (result.address !== null) await pins.fillAddress(pin.id, pin, result.address);
-      return result;
-    } catch {
-      // The pin keeps showing its coordinates until the next backfill.
-      return null;
-    }
-  }
-
-  async function completeNewPin(pin: Pin): Promise<void> {
-    if (pin.address !== null) return;
-    const street = (await fillPinAddress(pin))?.street;
-    if (!street || pin.name !== buildDefaultName(pin.type, pin, null)) return;
+  async function renameAfterStreet(pin: Pin, street: string): Promise<void> {
+    // The timestamps differ in an edited or imported pin, which keeps its name.
+    if (pin.updatedAt !== pin.createdAt) return;
+    if (pin.name !== buildDefaultName(pin.type, pin, null)) return;
     const name = buildDefaultName(pin.type, pin, street);
     await pins.commitChanges((records) => {
       const currentPin = findLivePin(records, pin.id);
@@ -61,6 +51,18 @@ export function createAddressLookup(
       const updatedAt = getEarliestUpdatedAt(pin.updatedAt);
       return [{ ...currentPin, name, updatedAt, syncState: 'local' }];
     });
+  }
+
+  async function fillPinAddress(pin: Pin): Promise<GeocodedAddress | null> {
+    try {
+      const result = await queryClient.query(getQueryOptions(pin));
+      if (result.address !== null) await pins.fillAddress(pin.id, pin, result.address);
+      if (result.street !== null) await renameAfterStreet(pin, result.street);
+      return result;
+    } catch {
+      // The pin keeps showing its coordinates until the next backfill.
+      return null;
+    }
   }
 
   async function backfillAddresses(): Promise<void> {
@@ -72,5 +74,5 @@ export function createAddressLookup(
     }
   }
 
-  return { getQueryOptions, fillPinAddress, completeNewPin, backfillAddresses };
+  return { getQueryOptions, fillPinAddress, backfillAddresses };
 }

@@ -1,5 +1,3 @@
-import { noop } from 'es-toolkit';
-
 import { buildPinEdit } from '@/lib/pins/form';
 import { createPin } from '@/lib/pins/records';
 import type { WatchOutbox } from '@/lib/watch/protocol';
@@ -17,7 +15,6 @@ export async function applyOutbox(
   await pins.addPins(newPins);
   for (const { pinId, mode, usedAtMs } of uses) await pins.markUsed(pinId, mode, usedAtMs);
 
-  // After a failed write the pin keeps the name with its coordinates.
-  newPins.forEach((pin) => addresses.completeNewPin(pin).catch(noop));
+  newPins.forEach((pin) => void addresses.fillPinAddress(pin));
   return [...savedPins, ...uses].map(({ id }) => id);
 }

@@ -4,6 +4,8 @@ import type { Pin } from '@/types/pin';
 import { buildPin, buildPointNorth, NOW_MS } from '../../support/builders';
 import { launchStores } from '../../support/launchStores';
 
+const COORDINATE_NAME = 'Hotel – 60.16680, 24.94030';
+
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 
 async function createLookup(pins: Pin[]) {
@@ -53,10 +55,31 @@ it('stops a backfill at the first failure', async () => {
 });
 
 it('keeps a name that the user set while the lookup of a new pin was pending', async () => {
-  const pin = buildPin({ name: 'Hotel – 60.16680, 24.94030', address: null });
+  const pin = buildPin({ name: COORDINATE_NAME, address: null });
   const { addresses, pins } = await createLookup([pin]);
 
-  await Promise.all([pins.editPin(pin.id, { name: 'Gym' }), addresses.completeNewPin(pin)]);
+  await Promise.all([pins.editPin(pin.id, { name: 'Gym' }), addresses.fillPinAddress(pin)]);
 
   expect(pins.getState().pins).toMatchObject([{ name: 'Gym' }]);
+});
+
+it('names a pin that was saved offline after its street', async () => {
+  const { addresses, pins } = await createLookup([
+    buildPin({ name: COORDINATE_NAME, address: null }),
+  ]);
+
+  await addresses.backfillAddresses();
+
+  expect(pins.getState().pins).toMatchObject([{ name: 'Hotel – Fabianinkatu' }]);
+});
+
+it('keeps the name of an imported pin', async () => {
+  const pin = buildPin({ name: COORDINATE_NAME, address: null });
+  const { addresses, pins } = await createLookup([
+    { ...pin, createdAt: '2020-01-01T00:00:00.000Z' },
+  ]);
+
+  await addresses.backfillAddresses();
+
+  expect(pins.getState().pins).toMatchObject([{ name: COORDINATE_NAME }]);
 });

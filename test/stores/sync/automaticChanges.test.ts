@@ -62,7 +62,7 @@ it('does not revive a deleted pin by naming it after its street', async () => {
   await tablet.pins.deletePins([pin.id]);
   jest.advanceTimersByTime(MINUTE_MS);
 
-  await phone.addresses.completeNewPin(pin);
+  await phone.addresses.fillPinAddress(pin);
   await syncInOrder(tablet, phone);
 
   expect(phone.pins.getState().records.get(pin.id)).toMatchObject({ deleted: true });
