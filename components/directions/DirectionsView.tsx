@@ -81,7 +81,7 @@ export function DirectionsView({
               onDismiss={directions.dismissDetour}
             />
           ) : null}
-          <ArrivalCard onSaveParking={onSaveParking} />
+          <ArrivalCard destination={destination} onSaveParking={onSaveParking} />
         </MaxFontScaleContext>
       </PassThroughView>
       <DirectionsSheet ref={sheetRef} mapInsets={layout.mapInsets}>

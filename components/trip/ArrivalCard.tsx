@@ -7,8 +7,10 @@ import { useIsScreenVisible } from '@/hooks/useEnvironment';
 import { useNow } from '@/hooks/useNow';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
+import { isSamePoint } from '@/lib/geo';
 import { MINUTE_MS } from '@/lib/time';
 import { isArrivalRecent } from '@/lib/trip/timeout';
+import type { Point } from '@/types/geo';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -17,14 +19,21 @@ import { FadeView } from '../ui/FadeView';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 
+type Props = {
+  /** Hides an arrival at any other point. */
+  destination?: Point;
+  onSaveParking: () => void;
+};
+
 /** Renders nothing unless a trip has recently ended at its destination. */
-export function ArrivalCard({ onSaveParking }: { onSaveParking: () => void }): ReactElement | null {
+export function ArrivalCard({ destination, onSaveParking }: Props): ReactElement | null {
   const { tw } = useTheme();
   const { trip: tripStore } = useStores();
   const nowMs = useNow(MINUTE_MS);
-  const arrival = useStore(tripStore, ({ arrival }) =>
-    arrival && isArrivalRecent(arrival, nowMs) ? arrival : null,
-  );
+  const arrival = useStore(tripStore, ({ arrival }) => {
+    if (!arrival || !isArrivalRecent(arrival, nowMs)) return null;
+    return !destination || isSamePoint(arrival.destination, destination) ? arrival : null;
+  });
   useAnnouncement(
     useIsScreenVisible() && arrival ? `You've arrived at ${arrival.destination.name}` : null,
   );

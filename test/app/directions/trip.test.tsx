@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { ApiError } from '@/services/api/ApiError';
 
-import { buildPointNorth } from '../../support/builders';
+import { buildPin, buildPointNorth } from '../../support/builders';
 import { renderDirections } from '../../support/directions';
 import { advanceTime, performAction, pressControl, restartApp } from '../../support/renderApp';
 
@@ -144,4 +144,19 @@ it('replaces the route on arrival', async () => {
   await performAction(() => location.setFix(buildPointNorth(790)));
 
   expect(routing.routeRequests.at(-1)).toMatchObject({ from: buildPointNorth(790), mode: 'walk' });
+});
+
+it('does not show an arrival in the directions to another pin', async () => {
+  const { location } = await renderDirections('Walk', (_services, { pins }) =>
+    pins.addPins([buildPin({ name: 'Gym', ...buildPointNorth(2000) })]),
+  );
+  await pressControl('Start');
+  await performAction(() => location.setFix(buildPointNorth(790)));
+  expect(screen.getByText("You've arrived")).toBeOnTheScreen();
+
+  await pressControl('Back');
+  await pressControl('Back');
+  await pressControl('Go to Gym');
+
+  expect(screen.queryByText("You've arrived")).toBeNull();
 });
