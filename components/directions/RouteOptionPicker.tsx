@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -15,14 +15,18 @@ export function RouteOptionPicker({ directions, selection }: Props): ReactElemen
   const { options, selected } = selection;
   const { tw } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
+  const isFirstSelected = options[0] === selected;
+  const isLastSelected = options.at(-1) === selected;
+
+  // A followed route that traffic has slowed moves to the end, and its detour to the start.
+  const revealSelectedOption = useCallback(() => {
+    if (isFirstSelected) scrollRef.current?.scrollTo({ x: 0, animated: false });
+    else if (isLastSelected) scrollRef.current?.scrollToEnd({ animated: false });
+  }, [isFirstSelected, isLastSelected]);
+  useEffect(revealSelectedOption, [revealSelectedOption]);
+
   const canChooseTime = directions.mode === 'transit' && !directions.trip;
   if (!canChooseTime && options.every((option) => option === selected)) return null;
-
-  // A followed route that traffic has slowed moves to the end of the options.
-  function revealSelectedOption(): void {
-    if (options.length > 1 && options.at(-1) === selected)
-      scrollRef.current?.scrollToEnd({ animated: false });
-  }
 
   return (
     // The gesture handler's ScrollView scrolls inside a bottom sheet on Android; React Native's does not.

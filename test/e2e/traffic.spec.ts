@@ -26,4 +26,7 @@ test('congestion from a feed raises the ETA and offers a detour', async ({ openP
   await expect(app.getByText(/^\d+\smin faster$/)).toBeHidden();
   expect(await readEtaMinutes()).toBeLessThanOrEqual(congestedMinutes - 3);
   expect(await steps.innerText()).not.toBe(freeFlowSteps);
+  await expect(
+    app.getByRole('radiogroup', { name: 'Routes' }).getByRole('radio', { checked: true }),
+  ).toBeInViewport({ ratio: 0.9 });
 });
