@@ -9,7 +9,8 @@ import { formatAsOf } from '@/lib/format/date';
 import { getDurationQuantities } from '@/lib/format/duration';
 import { describeStreetRoute } from '@/lib/routes/summary';
 import { describeTraffic } from '@/lib/routes/traffic';
-import { describeItinerary } from '@/lib/transit/itinerary';
+import { describeItinerary, getItineraryTimes } from '@/lib/transit/itinerary';
+import { describeTimeZoneDifference } from '@/lib/transit/time';
 import type { RouteSelection } from '@/types/route';
 
 import { AppText } from '../ui/AppText';
@@ -58,10 +59,13 @@ function EtaCaption({ directions, selection }: EstimateProps): ReactElement {
       />
     );
   }
+  const times = getItineraryTimes(selected);
+  const timeZoneNotice = times && describeTimeZoneDifference(times.departAt);
   return (
     <View accessible style={tw`flex-row flex-wrap gap-x-2`}>
       <StatusLabel text={summary} color="textSecondary" />
       {mode === 'drive' && <StatusLabel {...describeTraffic(selected)} />}
+      {timeZoneNotice ? <StatusLabel text={timeZoneNotice} color="warning" /> : null}
     </View>
   );
 }

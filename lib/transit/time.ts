@@ -2,7 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { toTimestamp } from '../time';
+import { formatDuration } from '../format/duration';
+import { MINUTE_MS, SECOND_MS, toTimestamp } from '../time';
 
 // A transit timestamp carries the stop's UTC offset, so its own digits are the stop's local time.
 
@@ -32,4 +33,13 @@ export function formatStopTime(timestamp: string, nowMs: number): string {
   const day = formatStopDay(timestamp, nowMs);
   const clockTime = formatStopClockTime(timestamp);
   return day ? `${day} ${clockTime}` : clockTime;
+}
+
+/** Null when the stop and the phone have the same UTC offset at `timestamp`. */
+export function describeTimeZoneDifference(timestamp: string): string | null {
+  const phoneOffsetMs = -new Date(timestamp).getTimezoneOffset() * MINUTE_MS;
+  const differenceMs = getUtcOffsetMs(timestamp) - phoneOffsetMs;
+  if (differenceMs === 0) return null;
+  const duration = formatDuration(Math.abs(differenceMs) / SECOND_MS);
+  return `Local times, ${duration} ${differenceMs > 0 ? 'ahead of' : 'behind'} your phone`;
 }
