@@ -70,7 +70,7 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
             </AppText>
           </Touchable>
         ))}
-        {isPersistent ? (
+        {isPersistent || actions.length === 0 ? (
           <IconButton
             icon="close"
             label="Dismiss"

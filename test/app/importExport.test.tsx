@@ -72,3 +72,12 @@ it('reports a failed export', async () => {
 
   expect(screen.getByText(/^Couldn't save the file/)).toBeVisible();
 });
+
+it('dismisses the toast that covers Back after an export', async () => {
+  await openScreen();
+  await pressControl(/^Export as GPX/);
+
+  await pressControl('Dismiss');
+
+  expect(screen.queryByText('Exported 1 pin')).toBeNull();
+});
