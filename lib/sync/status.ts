@@ -67,6 +67,8 @@ export function summarizeSync(progress: SyncProgress, nowMs: number): string {
 
 export function describeOldCollection(response: JoinResponse): string | null {
   if (response.isOldRecoveryCodeErased)
-    return 'Its old synced copy and recovery code were erased after the merge.';
-  return response.isOldCollectionErased ? 'Its old synced copy was erased after the merge.' : null;
+    return 'All pins were kept. Its old synced copy and recovery code were erased.';
+  return response.isOldCollectionErased
+    ? 'All pins were kept. Only its old synced copy was erased.'
+    : null;
 }
