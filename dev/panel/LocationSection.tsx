@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { isSamePoint } from '@/lib/geo';
+import { parseCoordinatePair } from '@/lib/parseCoordinates';
 import { MINUTE_MS } from '@/lib/time';
 import type { Point } from '@/types/geo';
 
@@ -45,6 +46,11 @@ export function LocationSection({ lifecycle, location }: LocationSectionProps): 
         onChange={(name) =>
           name === NO_FIX ? location.setFix(null) : updateFix({ ...POSITIONS[name] })
         }
+      />
+      <input
+        aria-label="Other position"
+        placeholder="Other position: 52.0907, 5.1214"
+        onChange={(event) => updateFix(parseCoordinatePair(event.target.value))}
       />
       <PanelChoice
         label="Accuracy"
