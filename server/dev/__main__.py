@@ -19,7 +19,6 @@ from pinward.command_errors import report_command_errors
 from pinward.health.service import probe_redis
 from pinward.logs import LOG_CONFIG
 from pinward.resources import Resources, create_resources
-from pinward.settings import Settings
 
 DATA_DIRECTORY = Path(__file__).parent.parent / ".data"
 
@@ -34,16 +33,10 @@ def run_dev_server(
     """Run the development server until SIGINT or SIGTERM."""
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     with suppress(KeyboardInterrupt), report_command_errors(), run_mail_sink() as mail_sink:
-        settings = Settings(
+        settings = mail_sink.build_settings(
             database_url=database_url,
             redis_url=redis_url,
             data_directory=data_directory,
-            smtp_host=LOOPBACK_HOST,
-            smtp_port=mail_sink.port,
-            smtp_security="none",
-            smtp_username="",
-            feedback_sender="pinward@example.com",
-            feedback_recipient="feedback@example.com",
         )
         resources = create_resources(settings)
         prepare_services(resources)

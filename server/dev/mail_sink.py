@@ -5,12 +5,14 @@ from contextlib import contextmanager
 from dataclasses import dataclass, field
 from email import message_from_bytes, policy
 from email.message import EmailMessage
+from pathlib import Path
 from typing import Any
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from dev.network import LOOPBACK_HOST, find_free_port
+from pinward.settings import Settings
 
 
 @dataclass
@@ -23,6 +25,20 @@ class MailSink:
         content = envelope.original_content or b""
         self.messages.append(message_from_bytes(content, policy=policy.default))
         return "250 OK"
+
+    def build_settings(self, database_url: str, redis_url: str, data_directory: Path) -> Settings:
+        """Return server settings that send feedback to this sink."""
+        return Settings(
+            database_url=database_url,
+            redis_url=redis_url,
+            data_directory=data_directory,
+            smtp_host=LOOPBACK_HOST,
+            smtp_port=self.port,
+            smtp_security="none",
+            smtp_username="",
+            feedback_sender="pinward@example.com",
+            feedback_recipient="feedback@example.com",
+        )
 
 
 @contextmanager
