@@ -22,28 +22,26 @@ export function ConfirmationDialog({ confirmation, onAnswer }: Props): ReactElem
   const cancelDialog = (): void => onAnswer(false);
   const titleRef = useModalOverlay(cancelDialog);
   return (
-    <FadeView onAccessibilityEscape={cancelDialog} style={tw`absolute inset-0 bg-scrim/55`}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={tw`grow items-center justify-center px-6 py-16`}
-      >
-        <Card isFloating style={tw`w-full max-w-100 gap-5 rounded-sheet p-5`}>
-          <View style={tw`gap-2`}>
-            <AppText ref={titleRef} role="heading" variant="heading">
-              {title}
-            </AppText>
-            <AppText color="textSecondary">{message}</AppText>
-          </View>
-          <View style={tw`gap-2`}>
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => onAnswer(true)}
-            />
-            <Button variant="secondary" label={cancelLabel} onPress={cancelDialog} />
-          </View>
-        </Card>
-      </ScrollView>
+    <FadeView
+      onAccessibilityEscape={cancelDialog}
+      style={tw`absolute inset-0 items-center justify-center bg-scrim/55 px-6 py-16`}
+    >
+      <Card isFloating style={tw`w-full max-w-100 shrink gap-5 rounded-sheet p-5`}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={tw`gap-2`}>
+          <AppText ref={titleRef} role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{message}</AppText>
+        </ScrollView>
+        <View style={tw`gap-2`}>
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
+          <Button variant="secondary" label={cancelLabel} onPress={cancelDialog} />
+        </View>
+      </Card>
     </FadeView>
   );
 }
