@@ -9,6 +9,13 @@ export const STREET_ZOOM = 17;
 /** In dp, margin included. */
 const MAP_TOOLS_WIDTH = 60;
 
+export const TILE_SIZE_DP = 256;
+
+/** Degrees of longitude. */
+export function getDegreesPerDp(zoom: number): number {
+  return 360 / (TILE_SIZE_DP * 2 ** zoom);
+}
+
 export function buildCenterCamera(center: Point, zoom: number): MapCamera {
   return { kind: 'center', center: toPoint(center), zoom };
 }

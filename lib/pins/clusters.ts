@@ -5,6 +5,7 @@ import type { Pin } from '@/types/pin';
 
 import { formatCoordinates } from '../format/coordinates';
 import { getDistanceMeters, toPoint } from '../geo';
+import { buildCenterCamera, getDegreesPerDp, TILE_SIZE_DP } from '../mapCamera';
 import { formatCount } from '../text';
 
 export const MAX_MARKER_COUNT = 150;
@@ -12,7 +13,6 @@ export const MAX_MARKER_COUNT = 150;
 // Pins that still overlap at this zoom are listed for the user to choose from.
 const MAX_CLUSTER_ZOOM = 19;
 const CLUSTER_RADIUS_DP = 40;
-const TILE_SIZE_DP = 256;
 const EQUATOR_LENGTH_METERS = 40_075_017;
 
 /** A marker and the pins that it represents. */
@@ -30,7 +30,7 @@ export function toPinMarker(pin: Pick<Pin, 'id' | 'name' | 'type' | 'lat' | 'lon
 /** Includes a margin of one cluster diameter, so that a cluster at the edge counts all its pins. */
 function selectPinsInViewport(pins: readonly Pin[], viewport: MapViewport): Pin[] {
   const { west, south, east, north, zoom } = viewport;
-  const marginDegrees = (360 * 2 * CLUSTER_RADIUS_DP) / (TILE_SIZE_DP * 2 ** zoom);
+  const marginDegrees = 2 * CLUSTER_RADIUS_DP * getDegreesPerDp(zoom);
   const widthDegrees = east - west + (east < west ? 360 : 0) + 2 * marginDegrees;
   return pins.filter(
     ({ lat, lon }) =>
@@ -107,6 +107,6 @@ export function resolveGroupTarget(
   }
   return {
     kind: 'camera',
-    camera: { kind: 'center', center: marker.point, zoom: Math.min(zoom, MAX_CLUSTER_ZOOM) },
+    camera: buildCenterCamera(marker.point, Math.min(zoom, MAX_CLUSTER_ZOOM)),
   };
 }

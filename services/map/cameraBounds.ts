@@ -1,4 +1,5 @@
 import { MARKER_IMAGE_SIZE } from '@/constants/mapMarkers';
+import { getDegreesPerDp } from '@/lib/mapCamera';
 import type { Point } from '@/types/geo';
 import type { MapCamera, MapInsets } from '@/types/map';
 
@@ -7,7 +8,6 @@ export type MapSize = { width: number; height: number };
 /** `west` is always less than `east`; either may lie beyond ±180° at the antimeridian. */
 export type MapBounds = { west: number; south: number; east: number; north: number };
 
-const WORLD_WIDTH_AT_ZOOM_0 = 256;
 const MAX_FIT_ZOOM = 17;
 const MAX_LATITUDE = 85;
 /** Google Maps wraps a span of 360° to 0°, and MapKit throws on a larger one. */
@@ -25,10 +25,6 @@ export function projectLatitude(latitude: number): number {
 
 export function unprojectLatitude(y: number): number {
   return (Math.atan(Math.sinh((y * Math.PI) / 180)) * 180) / Math.PI;
-}
-
-function getDegreesPerDp(zoom: number): number {
-  return 360 / (WORLD_WIDTH_AT_ZOOM_0 * 2 ** zoom);
 }
 
 export function getZoom(longitudeSpan: number, width: number): number {
