@@ -7,7 +7,7 @@ import { useQuickActionItems } from '@/hooks/useQuickActionItems';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { buildPinEdit } from '@/lib/pins/form';
-import { isLivePin, toDestination } from '@/lib/pins/records';
+import { findLivePin, toDestination } from '@/lib/pins/records';
 import { PIN_HERE_ACTION_ID, VIEW_PINS_ACTION_ID } from '@/lib/quickActions';
 import { SECOND_MS } from '@/lib/time';
 
@@ -64,8 +64,8 @@ export function useQuickActions(): void {
   }
 
   function openDirections(pinId: string): void {
-    const pin = pins.getState().records.get(pinId);
-    if (isLivePin(pin)) {
+    const pin = findLivePin(pins.getState().records, pinId);
+    if (pin) {
       navigation.navigate('Directions', { destination: toDestination(pin), mode: defaultMode });
     } else {
       openPinList();
