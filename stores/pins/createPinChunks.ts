@@ -11,6 +11,9 @@ import { buildQuarantineEntry, decodeEnvelope, encodeEnvelope } from '../persist
 // 300 KB. CHUNK_COUNT and getChunkIndex are part of the stored format.
 const CHUNK_COUNT = 64;
 
+// Uncompiled, validation takes over half of the loading time.
+const compiledRecordSchema = z.compile(pinRecordSchema);
+
 type LoadedPins = { records: PinRecord[]; hasDamagedData: boolean };
 
 function getChunkIndex(pinId: string): number {
@@ -29,7 +32,7 @@ function getChunkKey(chunkIndex: number): string {
 function decodeChunk(text: string): LoadedPins {
   const result = decodeEnvelope(text, z.array(z.unknown()));
   if (result.isDamaged) return { records: [], hasDamagedData: true };
-  const records = result.data.flatMap((item) => pinRecordSchema.safeParse(item).data ?? []);
+  const records = result.data.flatMap((item) => compiledRecordSchema.safeParse(item).data ?? []);
   return { records, hasDamagedData: records.length < result.data.length };
 }
 
