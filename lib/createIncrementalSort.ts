@@ -1,5 +1,3 @@
-import { difference, intersection } from 'es-toolkit';
-
 // Past this count, inserting the new items one by one costs more than a full sort.
 const MAX_INSERTION_COUNT = 50;
 
@@ -13,6 +11,7 @@ export function createIncrementalSort<Item extends object, Key>(
   compareKeys: (first: Key, second: Key) => number,
 ): (items: readonly Item[]) => readonly Item[] {
   let sortedItems: Item[] = [];
+  let previousItems = new Set<Item>();
 
   function sortAllItems(items: readonly Item[]): Item[] {
     return items
@@ -35,13 +34,15 @@ export function createIncrementalSort<Item extends object, Key>(
   }
 
   return (items) => {
-    const newItems = difference(items, sortedItems);
+    const currentItems = new Set(items);
+    const newItems = items.filter((item) => !previousItems.has(item));
     if (newItems.length > MAX_INSERTION_COUNT) {
       sortedItems = sortAllItems(items);
     } else {
-      sortedItems = intersection(sortedItems, items);
+      sortedItems = sortedItems.filter((item) => currentItems.has(item));
       newItems.forEach((item) => sortedItems.splice(findInsertionIndex(item, items), 0, item));
     }
+    previousItems = currentItems;
     return sortedItems;
   };
 }

@@ -9,8 +9,9 @@ import { HOUR_MS } from './time';
 export const MAX_PARKING_AGE_MS = 48 * HOUR_MS;
 
 function selectNewestCar(pins: readonly Pin[]): Pin | null {
-  const cars = pins.filter((pin) => pin.type === 'car' && hasCreationDate(pin));
-  return maxBy(cars, (pin) => Date.parse(pin.createdAt)) ?? null;
+  const cars = pins.filter((pin) => pin.type === 'car');
+  const newestCar = maxBy(cars, (pin) => Date.parse(pin.createdAt));
+  return newestCar && hasCreationDate(newestCar) ? newestCar : null;
 }
 
 /** Dismissing a car also hides the older ones, so `dismissedCreatedAtMs` is a time and not an id. */

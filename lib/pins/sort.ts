@@ -40,7 +40,10 @@ export function sortPins(
 
 /** The used pins with the latest `lastUsedAt`, latest first. */
 export function selectRecentPins(pins: readonly Pin[], count: number): Pin[] {
-  return sortPinsByActivity(pins)
-    .filter((pin) => pin.lastUsedAt !== null)
-    .slice(0, count);
+  const recentPins: Pin[] = [];
+  for (const pin of sortPinsByActivity(pins)) {
+    if (recentPins.length === count) break;
+    if (pin.lastUsedAt !== null) recentPins.push(pin);
+  }
+  return recentPins;
 }

@@ -26,3 +26,7 @@ it('sorts names without regard to case, and numbers by value', () => {
 it('excludes unused pins from the recent pins', () => {
   expect(selectRecentPins([buildPin(), nearPin], 2)).toEqual([nearPin]);
 });
+
+it('limits the recent pins to the latest ones', () => {
+  expect(selectRecentPins([nearPin, farPin], 1)).toEqual([farPin]);
+});
