@@ -21,7 +21,8 @@ type ToastContent = {
 export type Toast = ToastContent & { id: number };
 
 export type ToastStore = ReadableStore<{ toasts: readonly Toast[] }> & {
-  showToast(content: ToastContent): void;
+  /** Returns the id for `dismissToast`. */
+  showToast(content: ToastContent): number;
   /** Reports a rejected store action: `action().catch(toasts.showWriteError)`. */
   showWriteError(error: unknown): void;
   dismissToast(toastId: number): void;
@@ -38,12 +39,13 @@ export function createToastStore(): ToastStore {
   const store = createStore<{ toasts: readonly Toast[] }>(() => ({ toasts: [] }));
   let nextId = 1;
 
-  function showToast(content: ToastContent): void {
+  function showToast(content: ToastContent): number {
     const toast = { ...content, id: nextId++ };
     const otherToasts = store
       .getState()
       .toasts.filter(({ message, actions }) => actions || message !== content.message);
     store.setState({ toasts: [...evictToastIfFull(otherToasts), toast] });
+    return toast.id;
   }
 
   return {

@@ -29,22 +29,18 @@ export function useQuickActions(): void {
   const savePin = useSavePin();
   useQuickActionItems();
 
-  function dismissProgressToast(): void {
-    const toast = toasts
-      .getState()
-      .toasts.find(({ message }) => message === PROGRESS_TOAST.message);
-    if (toast) toasts.dismissToast(toast.id);
-  }
-
   async function saveCurrentPosition(): Promise<void> {
     // The invocation can precede the foreground event, which would refresh the access.
     await location.refreshAccess();
     // A one-time permission has expired by the next launch.
     if (location.getState().access === 'undetermined') await location.requestAccess();
-    const progressTimer = setTimeout(() => toasts.showToast(PROGRESS_TOAST), PROGRESS_DELAY_MS);
+    let progressToastId: number | null = null;
+    const progressTimer = setTimeout(() => {
+      progressToastId = toasts.showToast(PROGRESS_TOAST);
+    }, PROGRESS_DELAY_MS);
     const position = await acquirePosition();
     clearTimeout(progressTimer);
-    dismissProgressToast();
+    if (progressToastId !== null) toasts.dismissToast(progressToastId);
     if (!position) return;
     const edit = buildPinEdit({ type: 'other', name: '', note: '' }, position.fix, null);
     const { id: pinId } = await savePin(edit, null);

@@ -111,6 +111,17 @@ describe('Pin here', () => {
     expect(screen.getByText(/^Keep Pinward open/)).toBeVisible();
   });
 
+  it('stops asking to keep the app open when the fix arrives', async () => {
+    const { location } = await invokeOnWarmStart(PIN_HERE_ACTION_ID, ({ location }) =>
+      location.setFix(null),
+    );
+    await advanceTime(2000);
+
+    await performAction(() => location.setFix(START_POINT));
+
+    expect(screen.queryByText(/^Keep Pinward open/)).toBeNull();
+  });
+
   it('explains that it needs location', async () => {
     await invokeOnWarmStart(PIN_HERE_ACTION_ID, ({ location }) => location.setAccess('denied'));
 
