@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppText } from '../ui/AppText';
+import { CenteredMessage } from '../ui/CenteredMessage';
 import { Icon, type IconName } from '../ui/Icon';
 import { CompassDial } from './CompassDial';
 
@@ -34,7 +33,6 @@ const STATUSES = {
 export function CompassStatus({ status }: { status: keyof typeof STATUSES }): ReactElement {
   const { tw } = useTheme();
   const { icon, color, title, message } = STATUSES[status];
-  useAnnouncement(title);
   return (
     <>
       <CompassDial>
@@ -42,14 +40,7 @@ export function CompassStatus({ status }: { status: keyof typeof STATUSES }): Re
           <Icon name={icon} size={44} color="onPrimary" />
         </View>
       </CompassDial>
-      <View accessible style={tw`gap-1 py-1`}>
-        <AppText variant="title" style={tw`text-center`}>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" style={tw`text-center`}>
-          {message}
-        </AppText>
-      </View>
+      <CenteredMessage title={title} titleVariant="title" message={message} style={tw`py-1`} />
     </>
   );
 }

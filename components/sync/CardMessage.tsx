@@ -2,10 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppText } from '../ui/AppText';
+import { CenteredMessage } from '../ui/CenteredMessage';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 
@@ -20,18 +19,10 @@ type Props = {
 /** Takes the place of a code inside its card. */
 export function CardMessage({ icon, color, title, message, children }: Props): ReactElement {
   const { tw } = useTheme();
-  useAnnouncement(title);
   return (
     <View style={tw`items-center gap-4`}>
       <IconTile icon={icon} color={color} size={48} />
-      <View accessible style={tw`gap-1`}>
-        <AppText variant="heading" style={tw`text-center`}>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" style={tw`text-center`}>
-          {message}
-        </AppText>
-      </View>
+      <CenteredMessage title={title} titleVariant="heading" message={message} />
       {children}
     </View>
   );
