@@ -15,6 +15,7 @@ export const REJECTION_REASONS = [
   'no_coordinates',
   'invalid_coordinates',
   'extra_columns',
+  'totals_row',
   'not_a_point',
 ] as const;
 export type RejectionReason = (typeof REJECTION_REASONS)[number];

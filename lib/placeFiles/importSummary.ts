@@ -24,6 +24,10 @@ const REJECTION_TEXTS: Record<RejectionReason, Omit<EntryGroup, 'names'>> = {
     title: 'More cells than the header',
     explanation: 'Put quotation marks around values that contain a comma.',
   },
+  totals_row: {
+    title: 'Totals',
+    explanation: 'The latitude and longitude are the sums of the rows above.',
+  },
   not_a_point: { title: 'Tracks, routes and areas', explanation: 'A pin marks a single point.' },
 };
 

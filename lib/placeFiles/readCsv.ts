@@ -8,6 +8,7 @@ import { parseCsvRows } from './csvRows';
 import { buildEntry, isRejectedEntry, rejectEntry } from './entries';
 import { PlaceFileError } from './errors';
 import { addFieldValue, type FieldName, type Fields, findFieldName } from './fields';
+import { createTotalsRowDetector } from './totalsRow';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
@@ -66,13 +67,17 @@ export async function readCsv(rawText: string, options: TaskOptions): Promise<Pl
   const text = rawText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
   const rows = await parseCsvRows(text, header.delimiter, scaleProgress(options, 0, 0.3));
+  const isTotalsRow = createTotalsRowDetector();
 
   const entries = await mapInTimeSlices(
     rows,
-    (cells, rowIndex) => {
+    (cells, rowIndex): FileEntry | null => {
       if (rowIndex <= header.rowIndex || isBlankRow(cells)) return null;
       const entry = readRow(cells, header);
-      return isRejectedEntry(entry) ? { ...entry, rowNumber: rowIndex + 1 } : entry;
+      const rowNumber = rowIndex + 1;
+      if (isRejectedEntry(entry)) return { ...entry, rowNumber };
+      if (isTotalsRow(cells, entry)) return { reason: 'totals_row', name: entry.name, rowNumber };
+      return entry;
     },
     scaleProgress(options, 0.3, 1),
   );

@@ -53,6 +53,26 @@ it.each([
   ]);
 });
 
+it.each([
+  ['Total', '26.666,-45.308'],
+  ['Summe:', '26.67,-45.31'],
+])('rejects the totals row %s,%s with its row number', async (name, sums) => {
+  expect(await readEntries(`${CLEAN_CSV}${name},${sums},`)).toMatchObject([
+    ...EXPECTED_PLACES,
+    { name, reason: 'totals_row', rowNumber: 4 },
+  ]);
+});
+
+it.each([
+  ['named Total', 'A,10,10\nB,15,15\nTotal,30,30'],
+  ['named Total beside the only other place', 'A,30.001,30.001\nTotal,30,30'],
+  ['whose coordinates equal the sums of the rows above', 'A,10,10\nB,20,20\nC,30,30'],
+])('reads a place %s', async (_description, rows) => {
+  const entries = await readEntries(`name,lat,lon\n${rows}`);
+
+  expect(entries.at(-1)).toMatchObject({ lat: 30, lon: 30 });
+});
+
 it('keeps quoted multi-byte text whole across chunk boundaries', async () => {
   const note = `${'🚗'.repeat(40)}\n"北京", ${'é'.repeat(150)}`;
   const row = `48.1,11.5,"${note.replaceAll('"', '""')}"\n`;
