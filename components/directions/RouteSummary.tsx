@@ -10,7 +10,7 @@ import { getDurationQuantities } from '@/lib/format/duration';
 import { describeStreetRoute } from '@/lib/routes/summary';
 import { describeTraffic } from '@/lib/routes/traffic';
 import { describeItinerary, getItineraryTimes } from '@/lib/transit/itinerary';
-import { describeTimeZoneDifference } from '@/lib/transit/time';
+import { describeTimeZoneDifference, getTimeZoneDifferenceMs } from '@/lib/transit/time';
 import type { RouteSelection } from '@/types/route';
 
 import { AppText } from '../ui/AppText';
@@ -60,7 +60,8 @@ function EtaCaption({ directions, selection }: EstimateProps): ReactElement {
     );
   }
   const times = getItineraryTimes(selected);
-  const timeZoneNotice = times && describeTimeZoneDifference(times.departAt);
+  const timeZoneNotice =
+    times && describeTimeZoneDifference(getTimeZoneDifferenceMs(times.departAt));
   return (
     <View accessible style={tw`flex-row flex-wrap gap-x-2`}>
       <StatusLabel text={summary} color="textSecondary" />

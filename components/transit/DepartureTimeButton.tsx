@@ -5,6 +5,7 @@ import type { Directions } from '@/hooks/directions/useDirections';
 import { useTheme } from '@/hooks/useTheme';
 import { formatClockTime } from '@/lib/format/date';
 import { formatDepartureDay } from '@/lib/transit/departureTime';
+import { describeTimeZoneDifference } from '@/lib/transit/time';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -12,15 +13,25 @@ import { Touchable } from '../ui/Touchable';
 import { DepartureTimeSheet } from './DepartureTimeSheet';
 
 export function DepartureTimeButton({ directions }: { directions: Directions }): ReactElement {
-  const { departAtMs, setDepartAtMs, nowMs } = directions;
+  const { departAtMs, setDepartAtMs, nowMs, timeZoneDifferenceMs } = directions;
   const { tw } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const caption = departAtMs === null ? 'Leave' : `Leave ${formatDepartureDay(departAtMs, nowMs)}`;
-  const time = departAtMs === null ? 'Now' : formatClockTime(departAtMs);
 
-  function handleChoose(nextDepartAtMs: number | null): void {
+  // date-fns formats in the phone's time zone, so a time shifted by the difference reads as the stop's.
+  const shiftMs = timeZoneDifferenceMs ?? 0;
+  const shiftedNowMs = nowMs + shiftMs;
+  const shiftedMs = departAtMs === null ? null : departAtMs + shiftMs;
+  const caption =
+    shiftedMs === null ? 'Leave' : `Leave ${formatDepartureDay(shiftedMs, shiftedNowMs)}`;
+  const time = shiftedMs === null ? 'Now' : formatClockTime(shiftedMs);
+  const timeZoneNotice =
+    timeZoneDifferenceMs === null
+      ? "In your phone's time zone"
+      : describeTimeZoneDifference(timeZoneDifferenceMs);
+
+  function handleChoose(nextShiftedMs: number | null): void {
     setIsOpen(false);
-    setDepartAtMs(nextDepartAtMs);
+    setDepartAtMs(nextShiftedMs === null ? null : nextShiftedMs - shiftMs);
   }
 
   return (
@@ -41,8 +52,9 @@ export function DepartureTimeButton({ directions }: { directions: Directions }):
       </Touchable>
       {isOpen && (
         <DepartureTimeSheet
-          initialMs={departAtMs}
-          nowMs={nowMs}
+          initialMs={shiftedMs}
+          nowMs={shiftedNowMs}
+          timeZoneNotice={timeZoneNotice}
           onChoose={handleChoose}
           onClose={() => setIsOpen(false)}
         />

@@ -13,6 +13,7 @@ import {
   shiftDepartureTime,
 } from '@/lib/transit/departureTime';
 
+import { StatusLabel } from '../directions/StatusLabel';
 import { AppText } from '../ui/AppText';
 import { ButtonRow } from '../ui/ButtonRow';
 import { IconButton } from '../ui/IconButton';
@@ -21,12 +22,19 @@ import { Sheet } from '../ui/Sheet';
 type Props = {
   initialMs: number | null;
   nowMs: number;
+  timeZoneNotice: string | null;
   /** Null means now. */
   onChoose: (departAtMs: number | null) => void;
   onClose: () => void;
 };
 
-export function DepartureTimeSheet({ initialMs, nowMs, onChoose, onClose }: Props): ReactElement {
+export function DepartureTimeSheet({
+  initialMs,
+  nowMs,
+  timeZoneNotice,
+  onChoose,
+  onClose,
+}: Props): ReactElement {
   const { tw } = useTheme();
   const earliestMs = getEarliestDepartureMs(nowMs);
   const [departAtMs, setDepartAtMs] = useState(initialMs ?? earliestMs);
@@ -47,6 +55,7 @@ export function DepartureTimeSheet({ initialMs, nowMs, onChoose, onClose }: Prop
 
   return (
     <Sheet title="Departure time" onClose={onClose}>
+      {timeZoneNotice ? <StatusLabel text={timeZoneNotice} color="textSecondary" /> : null}
       <View style={tw`flex-row gap-2`}>
         {columns.map(({ unit, step, text, caption }) => (
           <View key={unit} style={tw.style('gap-2', unit === 'days' ? 'flex-2' : 'flex-1')}>

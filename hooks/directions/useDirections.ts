@@ -12,6 +12,7 @@ import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 import { useDismissedOptions } from './useDismissedOptions';
 import { type FollowedRoute, useFollowedRoute } from './useFollowedRoute';
+import { useTimeZoneDifference } from './useTimeZoneDifference';
 
 const CLOCK_INTERVAL_MS = 15 * SECOND_MS;
 
@@ -22,6 +23,8 @@ export type Directions = Omit<FollowedRoute, 'followOption'> & {
   /** The chosen transit departure time; null for now, which it becomes once the time has passed. */
   departAtMs: number | null;
   setDepartAtMs: (departAtMs: number | null) => void;
+  /** How far the stops' clock is ahead of the phone's. Null until an itinerary has loaded. */
+  timeZoneDifferenceMs: number | null;
   selectOption: (option: RouteOption) => void;
   detour: Detour | null;
   dismissDetour: () => void;
@@ -51,6 +54,7 @@ export function useDirections(destination: Destination, mode: TravelMode): Direc
   const { followOption, ...followedRoute } = useFollowedRoute(query);
   const { selection, isStale, refresh, trip } = followedRoute;
   const [dismissedOptions, dismissOptions] = useDismissedOptions(trip);
+  const timeZoneDifferenceMs = useTimeZoneDifference(selection);
   useRefreshOnArrival(refresh);
 
   function dismissOptionsFasterThan(option: RouteOption): void {
@@ -65,6 +69,7 @@ export function useDirections(destination: Destination, mode: TravelMode): Direc
     nowMs,
     departAtMs,
     setDepartAtMs,
+    timeZoneDifferenceMs,
     detour:
       mode === 'drive' && selection && !isStale ? findDetour(selection, dismissedOptions) : null,
 

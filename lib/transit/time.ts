@@ -35,10 +35,14 @@ export function formatStopTime(timestamp: string, nowMs: number): string {
   return day ? `${day} ${clockTime}` : clockTime;
 }
 
-/** Null when the stop and the phone have the same UTC offset at `timestamp`. */
-export function describeTimeZoneDifference(timestamp: string): string | null {
+/** How far the stop's clock is ahead of the phone's at `timestamp`. */
+export function getTimeZoneDifferenceMs(timestamp: string): number {
   const phoneOffsetMs = -new Date(timestamp).getTimezoneOffset() * MINUTE_MS;
-  const differenceMs = getUtcOffsetMs(timestamp) - phoneOffsetMs;
+  return getUtcOffsetMs(timestamp) - phoneOffsetMs;
+}
+
+/** Null when the stop and the phone have the same UTC offset. */
+export function describeTimeZoneDifference(differenceMs: number): string | null {
   if (differenceMs === 0) return null;
   const duration = formatDuration(Math.abs(differenceMs) / SECOND_MS);
   return `Local times, ${duration} ${differenceMs > 0 ? 'ahead of' : 'behind'} your phone`;

@@ -1,6 +1,10 @@
 import { shiftDepartureTime } from '@/lib/transit/departureTime';
 import { describeItinerary } from '@/lib/transit/itinerary';
-import { describeTimeZoneDifference, formatStopTime } from '@/lib/transit/time';
+import {
+  describeTimeZoneDifference,
+  formatStopTime,
+  getTimeZoneDifferenceMs,
+} from '@/lib/transit/time';
 
 import { NOW_MS } from '../../support/builders';
 import { buildItinerary } from '../../support/routeBuilders';
@@ -39,9 +43,11 @@ it.each([
   ['2027-01-09T12:00:00+05:30', /^Local times, 3\sh\s30\smin ahead of your phone$/],
   ['2027-01-09T12:00:00Z', /^Local times, 2\sh behind your phone$/],
 ])("says how the time zone of %s differs from the phone's", (timestamp, expectedText) => {
-  expect(describeTimeZoneDifference(timestamp)).toMatch(expectedText);
+  expect(describeTimeZoneDifference(getTimeZoneDifferenceMs(timestamp))).toMatch(expectedText);
 });
 
 it("reports no difference in the phone's time zone after a clock change", () => {
-  expect(describeTimeZoneDifference('2027-03-28T14:20:00+03:00')).toBeNull();
+  const differenceMs = getTimeZoneDifferenceMs('2027-03-28T14:20:00+03:00');
+
+  expect(describeTimeZoneDifference(differenceMs)).toBeNull();
 });
