@@ -10,6 +10,7 @@ import { createParkedCarStore, type ParkedCarStore } from './createParkedCarStor
 import { createPreferencesStore, type PreferencesStore } from './createPreferencesStore';
 import { createProfileStore, type ProfileStore } from './createProfileStore';
 import { createQuickNavStore, type QuickNavStore } from './createQuickNavStore';
+import { createToastLayoutStore, type ToastLayoutStore } from './createToastLayoutStore';
 import { createToastStore, type ToastStore } from './createToastStore';
 import { type CrashReportStore, createCrashReportStore } from './feedback/createCrashReportStore';
 import { createFeedbackStore, type FeedbackStore } from './feedback/createFeedbackStore';
@@ -35,6 +36,7 @@ export type Stores = {
   quickNav: QuickNavStore;
   routes: RouteCache;
   sync: SyncStore;
+  toastLayout: ToastLayoutStore;
   toasts: ToastStore;
   trip: TripStore;
 };
@@ -68,6 +70,7 @@ export function createStores(services: Services): Stores {
     quickNav,
     routes: createRouteCache(services, queryClient, location, environment),
     sync: createSyncStore({ services, environment, pins, profile, queryClient, quickNav }),
+    toastLayout: createToastLayoutStore(),
     toasts: createToastStore(),
     trip: createTripStore(services),
   };

@@ -14,8 +14,6 @@ type ToastContent = {
   tone?: 'success' | 'error' | 'info';
   /** Pressing an action also dismisses the toast. */
   actions?: readonly { label: string; onPress: () => void }[];
-  /** `bottom` is above the tab bar. Defaults to `top`. */
-  placement?: 'top' | 'bottom';
 };
 
 export type Toast = ToastContent & { id: number };

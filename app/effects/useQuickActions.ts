@@ -65,11 +65,7 @@ export function useQuickActions(): void {
       navigation.navigate('Directions', { destination: toDestination(pin), mode: defaultMode });
     } else {
       openPinList();
-      toasts.showToast({
-        message: 'That pin has been deleted.',
-        tone: 'info',
-        placement: 'bottom',
-      });
+      toasts.showToast({ message: 'That pin has been deleted.', tone: 'info' });
     }
   }
 

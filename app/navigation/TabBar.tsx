@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useToastInset } from '@/hooks/useToastInset';
 
 import type { TabParams } from './routes';
 
@@ -14,6 +15,7 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = { Map: 'map', Pins: 'pin', 
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { tw } = useTheme();
+  useToastInset(TAB_BAR_HEIGHT + insets.bottom);
   return (
     <View
       // iOS has no tab role: VoiceOver says "tab, 1 of 3" for the children of a `tabbar`.

@@ -9,6 +9,7 @@ import { MaxFontScaleContext } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LabelledValue } from '@/components/ui/LabelledValue';
+import { ToastSpacer } from '@/components/ui/ToastSpacer';
 import { OVERLAY_MAX_FONT_SCALE } from '@/constants/theme';
 import { useCompassArrival } from '@/hooks/compass/useCompassArrival';
 import { useLocationUpdates, usePositionFix } from '@/hooks/location/useLocation';
@@ -75,6 +76,7 @@ export function CompassScreen({ navigation, route }: ScreenProps<'Compass'>): Re
         ) : null}
       </ScrollView>
       <View style={tw`px-4 pt-2`}>{renderAction()}</View>
+      <ToastSpacer />
     </View>
   );
 }

@@ -18,6 +18,7 @@ import { useFollowingCamera } from '@/hooks/useFollowingCamera';
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
+import { useToastInset } from '@/hooks/useToastInset';
 import { buildCenterCamera, STREET_ZOOM } from '@/lib/mapCamera';
 import { toDestination } from '@/lib/pins/records';
 import type { Destination } from '@/types/destination';
@@ -47,12 +48,13 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
     () => draftMarker && buildCenterCamera(draftMarker.point, STREET_ZOOM),
     [draftMarker],
   );
+  const tabBarHeight = TAB_BAR_HEIGHT + safeArea.bottom;
+  useToastInset(tabBarHeight + panelHeight);
   useLocationUpdates();
 
   // The sheet also covers the tab bar, which is below the map.
   const sheetOverlap =
-    Math.min(sheetHeight, windowHeight - safeArea.top - MIN_VISIBLE_MAP_HEIGHT) -
-    (TAB_BAR_HEIGHT + safeArea.bottom);
+    Math.min(sheetHeight, windowHeight - safeArea.top - MIN_VISIBLE_MAP_HEIGHT) - tabBarHeight;
   const insets = draft
     ? { top: safeArea.top, bottom: Math.max(sheetOverlap, 0) }
     : { top: safeArea.top + noticesHeight, bottom: panelHeight };

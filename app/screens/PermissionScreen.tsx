@@ -10,6 +10,7 @@ import { LocationIllustration } from '@/components/tutorial/LocationIllustration
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { ToastSpacer } from '@/components/ui/ToastSpacer';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -55,6 +56,7 @@ export function PermissionScreen(): ReactElement {
           style={tw`mt-auto`}
         />
       </ScrollView>
+      <ToastSpacer />
     </SafeAreaView>
   );
 }

@@ -11,6 +11,7 @@ import { PinMiniMap } from '@/components/pins/PinMiniMap';
 import { ConflictOffer } from '@/components/sync/ConflictOffer';
 import { IconButton } from '@/components/ui/IconButton';
 import { TileButton } from '@/components/ui/TileButton';
+import { ToastSpacer } from '@/components/ui/ToastSpacer';
 import { useLocationUpdates } from '@/hooks/location/useLocation';
 import { usePinAddressLookup } from '@/hooks/pins/useAddresses';
 import { useDeletePin } from '@/hooks/pins/useDeletePin';
@@ -79,6 +80,7 @@ export function PinDetailScreen({ navigation, route }: ScreenProps<'PinDetail'>)
           <TileButton icon="delete" label="Delete" color="error" onPress={confirmDelete} />
         </View>
         <PinMetadataCard pin={pin} />
+        <ToastSpacer />
       </ScrollView>
       <PinGoFooter
         pin={pin}

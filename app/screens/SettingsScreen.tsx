@@ -8,6 +8,7 @@ import { DevicesRow } from '@/components/sync/DevicesRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { ToastSpacer } from '@/components/ui/ToastSpacer';
 import { WatchRow } from '@/components/watch/WatchRow';
 import { useFeedbackMessages } from '@/hooks/feedback/useFeedbackMessages';
 import { useServices } from '@/hooks/useServices';
@@ -88,6 +89,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             onPress={() => navigation.navigate('About')}
           />
         </ListGroup>
+        <ToastSpacer />
       </ScrollView>
     </>
   );

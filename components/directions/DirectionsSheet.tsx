@@ -14,8 +14,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHEET_HANDLE_HEIGHT } from '@/hooks/directions/useDirectionsLayout';
 import { useSheetAppearance } from '@/hooks/useSheetAppearance';
 import { useTheme } from '@/hooks/useTheme';
+import { useToastInset } from '@/hooks/useToastInset';
 import type { MapInsets } from '@/types/map';
 
+import { ToastSpacer } from '../ui/ToastSpacer';
 import { Touchable } from '../ui/Touchable';
 
 /** The handle's touch target extends this far above the sheet's visible edge. */
@@ -48,10 +50,9 @@ export function DirectionsSheet({ ref, mapInsets, children }: Props): ReactEleme
   const safeArea = useSafeAreaInsets();
   const appearance = useSheetAppearance();
   const [isExpanded, setIsExpanded] = useState(false);
-  const snapPoints = useMemo(
-    () => [mapInsets.bottom + HANDLE_OVERFLOW, '100%'],
-    [mapInsets.bottom],
-  );
+  const collapsedHeight = mapInsets.bottom + HANDLE_OVERFLOW;
+  const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
+  useToastInset(isExpanded ? 0 : collapsedHeight);
 
   return (
     <IsExpandedContext value={isExpanded}>
@@ -68,6 +69,7 @@ export function DirectionsSheet({ ref, mapInsets, children }: Props): ReactEleme
       >
         <BottomSheetScrollView contentContainerStyle={{ paddingBottom: safeArea.bottom }}>
           {children}
+          <ToastSpacer />
         </BottomSheetScrollView>
       </BottomSheet>
     </IsExpandedContext>

@@ -10,6 +10,8 @@ import type { TransitStop } from '@/types/route';
 
 import { MapSurface } from '../map/MapSurface';
 import { IconButton } from '../ui/IconButton';
+import { PassThroughView } from '../ui/PassThroughView';
+import { ToastSpacer } from '../ui/ToastSpacer';
 
 type Props = {
   directions: Directions;
@@ -64,13 +66,15 @@ export function RouteMap({ directions, routeCamera, insets, onStopPress }: Props
         onMarkerPress={handleMarkerPress}
       />
       {isFixed && (
-        <IconButton
-          variant="floating"
-          icon="arrow-expand-all"
-          label="Show the whole route"
-          onPress={() => setFixedCamera(null)}
-          style={[tw`absolute right-3`, { bottom: insets.bottom + 28 }]}
-        />
+        <PassThroughView style={[tw`absolute right-3`, { bottom: insets.bottom + 28 }]}>
+          <IconButton
+            variant="floating"
+            icon="arrow-expand-all"
+            label="Show the whole route"
+            onPress={() => setFixedCamera(null)}
+          />
+          <ToastSpacer />
+        </PassThroughView>
       )}
     </>
   );

@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { MaxFontScaleContext } from '../ui/AppText';
 import { PassThroughView } from '../ui/PassThroughView';
+import { ToastSpacer } from '../ui/ToastSpacer';
 
 const TOOL_COLUMN_HEIGHT = 116;
 
@@ -57,6 +58,7 @@ export function MapOverlay({
             {tools}
           </PassThroughView>
         </PassThroughView>
+        <ToastSpacer />
         <View onLayout={onPanelLayout} style={tw`mx-3 pb-3`}>
           {panel}
         </View>

@@ -10,6 +10,7 @@ import type { PinFilter } from '@/lib/pins/search';
 import { MINUTE_MS } from '@/lib/time';
 import type { Pin } from '@/types/pin';
 
+import { ToastSpacer } from '../ui/ToastSpacer';
 import { PinRow } from './PinRow';
 
 type Props = {
@@ -40,6 +41,7 @@ export function PinList({ pins, filter, onOpen, onGo }: Props): ReactElement {
       keyboardShouldPersistTaps="handled"
       // The default follows the first visible row, which scrolls the list when the order changes.
       maintainVisibleContentPosition={{ disabled: true }}
+      ListFooterComponent={ToastSpacer}
       renderItem={({ item }) => (
         <PinRow
           pin={item}

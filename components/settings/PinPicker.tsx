@@ -14,6 +14,7 @@ import { AppText } from '../ui/AppText';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { ListGroup } from '../ui/ListGroup';
 import { SearchField } from '../ui/SearchField';
+import { ToastSpacer } from '../ui/ToastSpacer';
 import { InfoRow } from './InfoRow';
 
 const NO_MATCH_CONTENT = {
@@ -86,6 +87,7 @@ export function PinPicker({ selectedPinId, onSelect, header }: Props): ReactElem
             </ListGroup>
           </View>
         }
+        ListFooterComponent={ToastSpacer}
         renderItem={({ item: pin, index }) => (
           <View
             style={tw.style(

@@ -9,6 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { ToastSpacer } from '../ui/ToastSpacer';
 import { TutorialPager } from './TutorialPager';
 
 const CARD_COUNT = TUTORIAL_CARDS.length;
@@ -60,6 +61,7 @@ export function Tutorial({ onFinish }: { onFinish: () => void }): ReactElement {
           />
         </View>
       </View>
+      <ToastSpacer />
     </SafeAreaView>
   );
 }

@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader } from './ScreenHeader';
+import { ToastSpacer } from './ToastSpacer';
 
 type Props = { title: string; onBack: () => void; footer?: ReactNode; children: ReactNode };
 
@@ -33,6 +34,7 @@ export function ScrollScreen({ title, onBack, footer, children }: Props): ReactE
         ]}
       >
         {children}
+        <ToastSpacer />
       </ScrollView>
       {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </KeyboardAvoidingView>

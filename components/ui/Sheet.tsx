@@ -14,12 +14,14 @@ import { useModalOverlay } from '@/hooks/useModalOverlay';
 import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
 import { useSheetAppearance } from '@/hooks/useSheetAppearance';
 import { useTheme } from '@/hooks/useTheme';
+import { useToastInset } from '@/hooks/useToastInset';
 
 import { AppText } from './AppText';
 import { FadeView } from './FadeView';
 import { IconButton } from './IconButton';
 import { ScreenFooter } from './ScreenFooter';
 import { SheetCountContext } from './SheetHost';
+import { ToastSpacer } from './ToastSpacer';
 
 type Props = {
   title: string;
@@ -60,6 +62,8 @@ function SheetOverlay({
   const scrollProps = useScrollToFocusedInput(footerHeight);
   const titleRef = useModalOverlay(onClose);
   const setSheetCount = useContext(SheetCountContext);
+  const bottomInset = footer ? footerHeight : insets.bottom;
+  useToastInset(bottomInset, { isModal: true });
 
   useEffect(() => {
     setSheetCount((count) => count + 1);
@@ -104,14 +108,8 @@ function SheetOverlay({
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <View
-            style={[
-              tw`gap-4 px-4`,
-              { paddingBottom: 16 + (footer ? footerHeight : insets.bottom) },
-            ]}
-          >
-            {children}
-          </View>
+          <View style={[tw`gap-4 px-4`, { paddingBottom: 16 + bottomInset }]}>{children}</View>
+          <ToastSpacer />
         </BottomSheetScrollView>
       </BottomSheet>
     </FooterContext>

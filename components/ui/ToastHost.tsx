@@ -1,37 +1,39 @@
-import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { TAB_BAR_HEIGHT } from '@/constants/theme';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
+import { selectInsetHeight } from '@/stores/createToastLayoutStore';
 import { MAX_VISIBLE_TOAST_COUNT } from '@/stores/createToastStore';
 
 import { PassThroughView } from './PassThroughView';
 import { ToastView } from './ToastView';
 
+/** From the top of the safe area to the bottom of Back. */
+const HEADER_HEIGHT = 64;
+
+/** Stacks toasts above the keyboard and the screen's bottom controls, but never over the header. */
 export function ToastHost(): ReactElement {
   const { tw } = useTheme();
-  const insets = useSafeAreaInsets();
-  const toasts = useStore(useStores().toasts, (state) => state.toasts);
-  const [bottomToasts, topToasts] = partition(
-    toasts.slice(-MAX_VISIBLE_TOAST_COUNT),
-    (toast) => toast.placement === 'bottom',
-  );
-  const stackStyle = tw`absolute inset-x-3 gap-2`;
+  const { toastLayout, toasts: toastStore } = useStores();
+  const safeArea = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const toasts = useStore(toastStore, (state) => state.toasts);
+  const insetHeight = Math.max(useStore(toastLayout, selectInsetHeight), safeArea.bottom);
   return (
-    <>
-      <PassThroughView style={[stackStyle, { top: insets.top + 12 }]}>
-        {topToasts.map((toast) => (
+    <PassThroughView
+      style={[tw`absolute inset-x-3 bottom-0 justify-end`, { top: safeArea.top + HEADER_HEIGHT }]}
+    >
+      <PassThroughView
+        onLayout={(event) => toastLayout.setStackHeight(event.nativeEvent.layout.height)}
+      >
+        {toasts.slice(-MAX_VISIBLE_TOAST_COUNT).map((toast) => (
           <ToastView key={toast.id} toast={toast} />
         ))}
       </PassThroughView>
-      <PassThroughView style={[stackStyle, { bottom: insets.bottom + TAB_BAR_HEIGHT + 12 }]}>
-        {bottomToasts.map((toast) => (
-          <ToastView key={toast.id} toast={toast} />
-        ))}
-      </PassThroughView>
-    </>
+      <PassThroughView style={[tw`shrink`, { height: keyboardHeight + insetHeight }]} />
+    </PassThroughView>
   );
 }

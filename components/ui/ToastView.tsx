@@ -5,6 +5,7 @@ import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-n
 import { FLOATING_SHADOW, TOAST_DURATION_MS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsForeground, useIsScreenReaderEnabled } from '@/hooks/useEnvironment';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useStores } from '@/hooks/useStores';
 import { useTheme } from '@/hooks/useTheme';
 import type { Toast } from '@/stores/createToastStore';
@@ -27,6 +28,7 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const { id, message, detail, tone, actions = [] } = toast;
   const { tw } = useTheme();
   const { toasts } = useStores();
+  const hasLargeText = useHasLargeText();
   const isMotionReduced = useReducedMotion();
   // Reaching an action with a screen reader takes longer than the timeout.
   const isPersistent = useIsScreenReaderEnabled() && actions.length > 0;
@@ -40,11 +42,16 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
   }, [id, isCountingDown, toasts]);
 
   return (
-    <FadeView style={[tw`rounded-card bg-text`, FLOATING_SHADOW]}>
+    <FadeView style={[tw`mb-2 rounded-card bg-text`, FLOATING_SHADOW]}>
       <View
         style={tw`min-h-13 flex-row flex-wrap items-center justify-end overflow-hidden rounded-card px-1`}
       >
-        <View style={tw`min-h-13 min-w-40 flex-1 flex-row items-center gap-3 px-3 py-2`}>
+        <View
+          style={tw.style(
+            'min-h-13 flex-1 flex-row items-center gap-3 px-3 py-2',
+            hasLargeText && actions.length > 0 ? 'min-w-full' : 'min-w-40',
+          )}
+        >
           {tone ? <Icon name={TONE_ICONS[tone]} color="background" /> : null}
           <View accessible style={tw`flex-1`}>
             <AppText color="background">{message}</AppText>

@@ -21,7 +21,6 @@ export function useDeletePin(): (pin: Pin) => Promise<boolean> {
         haptics.playHaptic('delete');
         toasts.showToast({
           message: `Deleted ${pin.name}`,
-          placement: 'bottom',
           actions: [{ label: 'Undo', onPress: undoDelete }],
         });
         return true;

@@ -57,7 +57,6 @@ export function useSlotActions(slot: QuickNavSlot, onAssigned: () => void): Slot
     haptics.playHaptic('delete');
     toasts.showToast({
       message: `${label} cleared`,
-      placement: 'bottom',
       actions: [{ label: 'Undo', onPress: undoClear }],
     });
   }

@@ -73,7 +73,7 @@ it('reports a failed export', async () => {
   expect(screen.getByText(/^Couldn't save the file/)).toBeVisible();
 });
 
-it('dismisses the toast that covers Back after an export', async () => {
+it('dismisses the toast after an export', async () => {
   await openScreen();
   await pressControl(/^Export as GPX/);
 

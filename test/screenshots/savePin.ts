@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@/lib/time';
 
 import { test } from '../e2e/support/fixtures';
 import { captureScene, defineScene, disableToastTimeout } from '../e2e/support/scenes';
+import { showUndoToast } from '../e2e/support/toasts';
 
 test('save-pin-flow', async ({ openPhone }) => {
   const phone = await openPhone({ pins: 'sample' });
@@ -49,8 +50,4 @@ defineScene(
   },
 );
 
-defineScene('save-pin-quick-action', {}, async (phone) => {
-  await disableToastTimeout(phone);
-  await phone.pressPanelButton('Pin here');
-  await phone.app.getByRole('button', { name: 'Undo' }).waitFor();
-});
+defineScene('save-pin-quick-action', {}, showUndoToast);
