@@ -55,6 +55,12 @@ def add_street(town, start, end, name, **tags):
     town.add_way(positions, {"highway": "residential", "name": name, **tags})
 
 
+def add_square_grid(osm, west, size, name):
+    for offset in range(0, size + 1, 100):
+        add_street(osm, (west, offset), (west + size, offset), name)
+        add_street(osm, (west + offset, 0), (west + offset, size), name)
+
+
 def add_street_grid(town):
     for north, name, highway in EAST_WEST_STREETS:
         maxspeed = "50" if highway == "primary" else "30"

@@ -21,7 +21,7 @@ from pinward.routing.router import router as routing_router
 from pinward.sync.router import router as sync_router
 from pinward.thread_pool import BoundedThreadPool
 from pinward.transit.router import router as transit_router
-from pinward.transit.search.engine import warm_up_search
+from pinward.transit.store import warm_up_transit
 
 ROUTERS = [
     routing_router,
@@ -73,7 +73,7 @@ async def run_lifespan(app: FastAPI, resources: Resources) -> AsyncIterator[None
     state.database_pool = BoundedThreadPool(
         "database", settings.database_threads, settings.database_queue_size
     )
-    warm_up_search()
+    warm_up_transit(resources.regions.list_regions())
     with closing(resources), closing(state.routing_pool), closing(state.database_pool):
         async with aclosing(state.rate_limiter):
             yield

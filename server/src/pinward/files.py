@@ -21,6 +21,14 @@ def write_file_atomically(path: Path, content: bytes) -> None:
         Path(temporary_file.name).replace(path)
 
 
+def flush_directory(directory: Path) -> None:
+    """Write all files under `directory` to disk."""
+    for path in directory.rglob("*"):
+        if path.is_file():
+            with path.open("rb") as file:
+                os.fsync(file)
+
+
 @contextmanager
 def lock_directory(directory: Path, *, is_blocking: bool = True) -> Iterator[None]:
     """Hold the lock of `directory`. Unless `is_blocking`, raise BlockingIOError if it is taken."""

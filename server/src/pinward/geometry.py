@@ -4,8 +4,8 @@ import math
 from collections.abc import Sequence
 
 import numpy as np
-import polyline
 from numpy.typing import NDArray
+from pypolyline.cutil import encode_coordinates
 from valhalla.midgard import utils as midgard
 
 type LatLon = tuple[float, float]
@@ -42,6 +42,16 @@ def measure_path(path: Points | Sequence[LatLon]) -> float:
     return float(measure_distances(points[:-1], points[1:]).sum())
 
 
+def cut_path(path: Points, start_fraction: float, end_fraction: float) -> Points:
+    """Return the part of `path` that leads from one fraction of its length to another."""
+    if start_fraction > end_fraction:
+        return cut_path(path, end_fraction, start_fraction)[::-1]
+    offsets = np.cumulative_sum(measure_distances(path[:-1], path[1:]), include_initial=True)
+    bounds = [start_fraction * offsets[-1], end_fraction * offsets[-1]]
+    ends = np.transpose([np.interp(bounds, offsets, coordinates) for coordinates in path.T])
+    return np.concatenate([ends[:1], path[(bounds[0] < offsets) & (offsets < bounds[1])], ends[1:]])
+
+
 def project_onto_segments(points: Points, path: Points) -> Points:
     """Return each segment's nearest position to each point, indexed [point, segment]."""
     weights = np.array([1, np.cos(np.radians(points[0, 0])) ** 2])
@@ -52,9 +62,9 @@ def project_onto_segments(points: Points, path: Points) -> Points:
     return projections
 
 
-def encode_polyline(points: Sequence[LatLon]) -> str:
-    encoded: str = polyline.encode(list(points), POLYLINE_PRECISION)
-    return encoded
+def encode_polyline(points: Points | Sequence[LatLon]) -> str:
+    # The library takes the longitude first.
+    return encode_coordinates(np.fliplr(points), POLYLINE_PRECISION).decode()
 
 
 def decode_polyline(encoded: str) -> list[LatLon]:

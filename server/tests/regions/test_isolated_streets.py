@@ -2,13 +2,7 @@ import pytest
 
 from tests.osm_builder import OsmBuilder
 from tests.routing.route_requests import post_route
-from tests.town import add_street
-
-
-def add_square_grid(osm, west, size, name):
-    for offset in range(0, size + 1, 100):
-        add_street(osm, (west, offset), (west + size, offset), name)
-        add_street(osm, (west + offset, 0), (west + offset, size), name)
+from tests.town import add_square_grid
 
 
 def test_only_a_drive_to_an_island_ends_on_the_mainland(import_osm, client, tmp_path):

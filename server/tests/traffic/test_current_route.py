@@ -4,6 +4,8 @@ from pinward.geometry import encode_polyline
 from pinward.traffic.route_progress import find_remaining_line
 from tests.traffic.geojson_builders import build_line, build_speed, build_work_zone
 
+POLYLINE_AT_LATITUDE_91 = "_keqlD?_c`|@?"
+
 
 @pytest.fixture
 def check_progress(request_drive):
@@ -96,7 +98,7 @@ def test_line_that_is_no_route_to_destination_is_off_route(request_drive, positi
 
 @pytest.mark.parametrize(
     "geometry",
-    ["", "_", "??", "~" * 400 + "????", encode_polyline([(91, 0), (92, 0)])],
+    ["", "_", "??", "~" * 400 + "????", POLYLINE_AT_LATITUDE_91],
     ids=["empty", "truncated", "one-point", "overflow", "out-of-range"],
 )
 def test_malformed_geometry_is_refused(request_drive, geometry):

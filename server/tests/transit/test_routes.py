@@ -3,6 +3,7 @@ from urllib.parse import quote
 import pytest
 
 from pinward.geometry import decode_polyline
+from pinward.transit.dijkstra import find_cheapest_paths
 from pinward.transit.search.raptor import search_rides
 from tests.town import make_point
 from tests.transit.feed_builder import build_feed, build_stop, make_time
@@ -160,13 +161,14 @@ def test_unknown_stop_ids_are_not_found(client, import_feeds):
         assert client.get(f"/stops/{unknown_id}/departures").json()["code"] == "stop_not_found"
 
 
-def test_request_uses_the_search_that_was_compiled_at_startup(client, import_feeds):
+@pytest.mark.parametrize("search", [search_rides, find_cheapest_paths])
+def test_request_uses_the_search_that_was_compiled_at_startup(client, import_feeds, search):
     import_feeds(build_feed())
-    (compiled_signature,) = search_rides.signatures
+    (compiled_signature,) = search.signatures
 
     request_route(client)
 
-    assert search_rides.signatures == [compiled_signature]
+    assert search.signatures == [compiled_signature]
 
 
 def test_last_walk_to_a_point_above_a_tunnel_stays_on_the_surface(client, import_feeds):

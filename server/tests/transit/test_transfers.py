@@ -62,6 +62,15 @@ def test_transfer_walk_follows_streets(client, import_feeds):
     assert walk["distanceMeters"] == pytest.approx(500, abs=5)
 
 
+@pytest.mark.parametrize(("east", "expected_code"), [(2230, None), (2270, "no_transit_route")])
+def test_transfer_walk_takes_at_most_ten_minutes(client, import_feeds, east, expected_code):
+    feed = build_feed("A 08:10, C 08:14", "Far 08:30, Airport 08:33")
+    feed["stops.txt"].append(build_stop("Far", (east, 900)))
+    import_feeds(feed)
+
+    assert request_route(client, destination="Airport").get("code") == expected_code
+
+
 def test_transfer_does_not_cross_the_river(client, import_feeds):
     import_feeds(build_feed("Airport 08:10, SouthQuay 08:12", "NorthQuay 08:20, Hill 08:25"))
 

@@ -63,8 +63,10 @@ class Region:
         """Return the calling thread's Valhalla actor. An actor is not thread-safe."""
         actor: Actor | None = getattr(self._thread_state, "actor", None)
         if actor is None:
-            # The config holds absolute paths. Storing it would tie the data directory to one host.
-            with TemporaryDirectory() as config_directory:
-                actor = Actor(write_valhalla_config(self.directory, Path(config_directory)))
-            self._thread_state.actor = actor
+            actor = self._thread_state.actor = self.create_actor()
         return actor
+
+    def create_actor(self) -> Actor:
+        # The config holds absolute paths. Storing it would tie the data directory to one host.
+        with TemporaryDirectory() as config_directory:
+            return Actor(write_valhalla_config(self.directory, Path(config_directory)))

@@ -39,6 +39,8 @@ def write_valhalla_config(
     )
     config["loki"]["service_defaults"]["search_cutoff"] = MAX_SNAP_DISTANCE_METERS
     config["service_limits"]["max_reachability"] = MAIN_NETWORK_NODE_COUNT
+    # Transit walks exclude the map's ferry routes, which have no timetable.
+    config["service_limits"]["allow_hard_exclusions"] = True
     # Traffic map-matches whole routes and feed segments, which are longer than a GPS trace.
     config["service_limits"]["trace"].update(max_distance=5_000_000, max_shape=200_000)
     config["meili"]["default"]["breakage_distance"] = 20_000

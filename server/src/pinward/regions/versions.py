@@ -4,7 +4,6 @@ A version's files and address rows are complete before the `current` link points
 rename switches both, and a killed import leaves only an unreferenced version behind.
 """
 
-import os
 import re
 import shutil
 from collections.abc import Iterator
@@ -13,7 +12,7 @@ from pathlib import Path
 from uuid import uuid4
 
 from pinward.errors import DataImportError
-from pinward.files import lock_directory
+from pinward.files import flush_directory, lock_directory
 from pinward.geocoding.importer import delete_addresses
 from pinward.regions.registry import CURRENT_LINK_NAME
 from pinward.resources import Resources
@@ -71,10 +70,7 @@ def _lock_region(region_directory: Path) -> Iterator[None]:
 
 def _activate_version(version_directory: Path) -> None:
     # Without fsync, a power failure could keep the new link and lose the files behind it.
-    for path in version_directory.rglob("*"):
-        if path.is_file():
-            with path.open("rb") as file:
-                os.fsync(file)
+    flush_directory(version_directory)
     current_link = version_directory.with_name(CURRENT_LINK_NAME)
     if current_link.is_symlink():
         _replace_link(current_link.with_name(PREVIOUS_LINK_NAME), current_link.readlink().name)

@@ -6,7 +6,7 @@ from valhalla import ValhallaError
 
 from pinward.errors import ApiError, ErrorCode
 from pinward.regions.region import Region
-from pinward.regions.valhalla_config import MAIN_NETWORK_NODE_COUNT, MAX_SNAP_DISTANCE_METERS
+from pinward.regions.valhalla_config import MAIN_NETWORK_NODE_COUNT
 from pinward.schemas import Point
 
 type Costing = Literal["auto", "pedestrian"]
@@ -15,7 +15,10 @@ type ValhallaRequest = dict[str, Any]
 
 ALTERNATIVE_COUNT = 2
 # A drive can end short of its destination. A long gap at the end of a walk is likely to be water.
-MAIN_NETWORK_SNAP_METERS: dict[Costing, int] = {"auto": MAX_SNAP_DISTANCE_METERS, "pedestrian": 100}
+MAIN_NETWORK_SNAPS: dict[Costing, ValhallaRequest] = {
+    "auto": {"minimum_reachability": MAIN_NETWORK_NODE_COUNT},
+    "pedestrian": {"minimum_reachability": MAIN_NETWORK_NODE_COUNT, "search_cutoff": 100},
+}
 # In a city center, the way nearest to a position is often a tunnel below it.
 SURFACE_FILTER = {"exclude_tunnel": True, "exclude_ferry": True}
 CODE_BY_VALHALLA_ERROR: dict[int, ErrorCode] = {
@@ -73,10 +76,7 @@ def request_trips(region: Region, request: ValhallaRequest) -> list[Trip]:
         if error.code != "no_route":
             raise
     # The nearest street can be cut off, by a gate or by the extract's border.
-    snap_options = {
-        "minimum_reachability": MAIN_NETWORK_NODE_COUNT,
-        "search_cutoff": MAIN_NETWORK_SNAP_METERS[request["costing"]],
-    }
+    snap_options = MAIN_NETWORK_SNAPS[request["costing"]]
     locations = [location | snap_options for location in request["locations"]]
     try:
         return _request_trips_once(region, request | {"locations": locations})

@@ -3,13 +3,14 @@
 import numpy as np
 from numpy.typing import NDArray
 
+from pinward.transit.arrays import Records
 from pinward.transit.service_days import (
     DAY_SECONDS,
     convert_date_to_day,
     convert_day_to_date,
     get_service_day_start,
 )
-from pinward.transit.timetable import Records, Timetable
+from pinward.transit.timetable import Timetable
 
 RUN_TYPE = np.dtype([("trip", "i4"), ("day", "i4"), ("start", "i8")])
 """A run is a trip on one service day. `start` is its scheduled first departure in Unix time."""

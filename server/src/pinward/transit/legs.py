@@ -1,6 +1,7 @@
 """Conversion of itineraries to API route options."""
 
 from datetime import datetime
+from functools import cache
 from itertools import pairwise
 from typing import Any
 
@@ -9,13 +10,14 @@ import numpy as np
 from pinward.geometry import Points, encode_polyline, measure_path
 from pinward.routing.schemas import IntermediateStop, RouteOption, TransitLeg
 from pinward.schemas import Point
+from pinward.transit.endpoints import Endpoints
 from pinward.transit.planner import Itinerary
 from pinward.transit.realtime.snapshot import StopState
 from pinward.transit.schedule import ARRIVAL, Schedule
 from pinward.transit.search.interface import Ride
 from pinward.transit.service_days import convert_to_local_time
 from pinward.transit.stop_ids import StopReference, encode_stop_id
-from pinward.transit.walks import Walk
+from pinward.transit.walking.tree import Walk
 
 WALK_FIELDS: dict[str, object] = {
     "mode": "walk",
@@ -30,16 +32,21 @@ type LegWithPath = tuple[TransitLeg, Points]
 
 
 class ItineraryFormatter:
-    def __init__(self, region_name: str, schedule: Schedule) -> None:
+    def __init__(self, region_name: str, schedule: Schedule, endpoints: Endpoints) -> None:
         self._region_name = region_name
         self._schedule = schedule
         self._timetable = schedule.timetable
         self._stops = schedule.timetable.catalog.stops
+        # Itineraries often share their first or last stop.
+        self._trace_access = cache(endpoints.access.trace_walk)
+        self._trace_egress = cache(endpoints.egress.trace_walk)
 
     def format_itinerary(self, itinerary: Itinerary, requested_time: int) -> RouteOption:
         first, last = itinerary.rides[0], itinerary.rides[-1]
+        access = self._trace_access(first.from_stop)
+        egress = self._trace_egress(last.to_stop).reverse_direction()
         parts = [
-            self._format_walk((None, first.from_stop), itinerary.departure_time, itinerary.access),
+            self._format_walk((None, first.from_stop), itinerary.departure_time, access),
             self._format_ride(first),
         ]
         for previous, ride in pairwise(itinerary.rides):
@@ -48,11 +55,11 @@ class ItineraryFormatter:
                 walk = self._get_transfer_walk(*ends)
                 parts.append(self._format_walk(ends, previous.arrival_time, walk))
             parts.append(self._format_ride(ride))
-        parts.append(self._format_walk((last.to_stop, None), last.arrival_time, itinerary.egress))
+        parts.append(self._format_walk((last.to_stop, None), last.arrival_time, egress))
         return RouteOption(
             eta_seconds=itinerary.arrival_time - requested_time,
             distance_meters=sum(leg.distance_meters for leg, _ in parts),
-            geometry=encode_polyline(np.concatenate([path for _, path in parts]).tolist()),
+            geometry=encode_polyline(np.concatenate([path for _, path in parts])),
             steps=[],
             legs=[leg for leg, _ in parts if leg.mode != "walk" or leg.distance_meters > 0],
         )
@@ -111,7 +118,7 @@ class ItineraryFormatter:
             arrive_at=self._localize_time(times[1], known_stops[-1]),
             time_zone=self._stops[known_stops[0]].time_zone,
             distance_meters=round(measure_path(path)),
-            geometry=encode_polyline(path.tolist()),
+            geometry=encode_polyline(path),
             **mode_fields,
         )
         return leg, path

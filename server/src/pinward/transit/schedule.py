@@ -8,13 +8,15 @@ from functools import cached_property
 import numpy as np
 from numpy.typing import NDArray
 
+from pinward.transit.arrays import Records
 from pinward.transit.calendar import find_runs
 from pinward.transit.realtime.snapshot import MAX_DELAY_SECONDS, RunUpdates, StopState
 from pinward.transit.service_days import DAY_SECONDS
-from pinward.transit.timetable import Records, Timetable
+from pinward.transit.timetable import Timetable
 
 HORIZON_SECONDS = DAY_SECONDS
 """How far past the requested time a search or a departure board looks."""
+WINDOW_SECONDS = DAY_SECONDS + HORIZON_SECONDS
 
 
 @dataclass(frozen=True, eq=False)
@@ -62,9 +64,7 @@ class Schedule:
 def build_schedule(timetable: Timetable, utc_day: int, updates: RunUpdates) -> Schedule:
     """Build the schedule that answers requests for any time on `utc_day`."""
     start_time = utc_day * DAY_SECONDS
-    runs = find_runs(
-        timetable, start_time - MAX_DELAY_SECONDS, start_time + DAY_SECONDS + HORIZON_SECONDS
-    )
+    runs = find_runs(timetable, start_time - MAX_DELAY_SECONDS, start_time + WINDOW_SECONDS)
     patterns = timetable.trips["pattern"][runs["trip"]]
     order = np.argsort(patterns, kind="stable")
     _, first_runs = np.unique(patterns[order], return_index=True)

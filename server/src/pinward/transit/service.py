@@ -3,20 +3,19 @@
 import math
 from datetime import datetime
 
-import numpy as np
-
 from pinward.errors import ApiError
 from pinward.regions.region import Region
 from pinward.regions.registry import RegionRegistry
 from pinward.routing.parsing import build_route_response
 from pinward.routing.schemas import RouteRequest, RouteResponse
 from pinward.transit.departures import list_departures
+from pinward.transit.endpoints import Endpoints
 from pinward.transit.legs import ItineraryFormatter
 from pinward.transit.planner import ItineraryPlanner
 from pinward.transit.schemas import StopDepartures
 from pinward.transit.stop_ids import decode_stop_id
 from pinward.transit.store import get_transit_store
-from pinward.transit.walks import ENDPOINT_SNAP, WalkRouter
+from pinward.transit.walking.snapping import is_near_street
 
 
 def plan_transit_route(region: Region, request: RouteRequest, now: datetime) -> RouteResponse:
@@ -25,15 +24,14 @@ def plan_transit_route(region: Region, request: RouteRequest, now: datetime) -> 
         raise ApiError("no_transit_data", f"Region {region.name!r} has no timetable")
     requested_time = math.ceil((request.depart_at or now).timestamp())
     schedule, search = store.get_schedule(requested_time, now)
-    router = WalkRouter(region)
-    ends = [np.array([point.lat, point.lon]) for point in (request.origin, request.destination)]
-    planner = ItineraryPlanner(search, router, store.timetable.stop_points, *ends)
-    if itineraries := planner.plan_itineraries(requested_time):
-        formatter = ItineraryFormatter(region.name, schedule)
+    ends = [(point.lat, point.lon) for point in (request.origin, request.destination)]
+    endpoints = Endpoints(region, store.walk_network, *ends)
+    if itineraries := ItineraryPlanner(search, endpoints).plan_itineraries(requested_time):
+        formatter = ItineraryFormatter(region.name, schedule, endpoints)
         return build_route_response(
             [formatter.format_itinerary(itinerary, requested_time) for itinerary in itineraries]
         )
-    if not all(router.is_near_street(point, ENDPOINT_SNAP) for point in ends):
+    if not all(is_near_street(region, point) for point in ends):
         raise ApiError("outside_coverage", "`from` or `to` is too far from a street")
     if not any(feed.is_in_effect(requested_time) for feed in store.timetable.catalog.feeds):
         raise ApiError("no_transit_data", f"No feed of region {region.name!r} covers that date")

@@ -1,6 +1,7 @@
 """Each process's cache of the regions' timetables, realtime snapshots and schedules."""
 
 import threading
+from collections.abc import Iterable
 from contextlib import suppress
 from datetime import datetime
 from functools import lru_cache, partial
@@ -10,18 +11,20 @@ from weakref import WeakKeyDictionary
 from pinward.regions.region import Region
 from pinward.transit.realtime.snapshot import SNAPSHOT_FILE_PATTERN, RealtimeSnapshot, load_snapshot
 from pinward.transit.schedule import Schedule, build_schedule
-from pinward.transit.search.engine import RaptorSearch
+from pinward.transit.search.engine import RaptorSearch, warm_up_search
 from pinward.transit.search.interface import JourneySearch
 from pinward.transit.service_days import DAY_SECONDS
 from pinward.transit.timetable import TIMETABLE_DIRECTORY_NAME, Timetable, load_timetable
+from pinward.transit.walking.network import open_walk_network
 
 SCHEDULE_CACHE_SIZE = 4
 
 
 class TransitStore:
-    def __init__(self, directory: Path) -> None:
-        self.directory = directory
-        self.timetable = load_timetable(directory)
+    def __init__(self, region: Region) -> None:
+        self.directory = region.directory / TIMETABLE_DIRECTORY_NAME
+        self.timetable = load_timetable(self.directory)
+        self.walk_network = open_walk_network(region, self.timetable.catalog.stop_points)
         self._lock = threading.Lock()
         self._snapshots: dict[tuple[Path, int, int], RealtimeSnapshot] = {}
         self._prepare_search = lru_cache(SCHEDULE_CACHE_SIZE)(
@@ -66,6 +69,13 @@ _stores: WeakKeyDictionary[Region, TransitStore | None] = WeakKeyDictionary()
 def get_transit_store(region: Region) -> TransitStore | None:
     """Return None if the region was imported without a GTFS feed."""
     if region not in _stores:
-        directory = region.directory / TIMETABLE_DIRECTORY_NAME
-        _stores.setdefault(region, TransitStore(directory) if directory.exists() else None)
+        has_timetable = (region.directory / TIMETABLE_DIRECTORY_NAME).exists()
+        _stores.setdefault(region, TransitStore(region) if has_timetable else None)
     return _stores[region]
+
+
+def warm_up_transit(regions: Iterable[Region]) -> None:
+    """Compile the searches and open the regions' files, so that no request waits for that."""
+    warm_up_search()
+    for region in regions:
+        get_transit_store(region)

@@ -7,11 +7,11 @@ from pathlib import Path
 from typing import Literal
 
 import numpy as np
-from numpy.typing import NDArray
 from pydantic import BaseModel
 
-from pinward.geometry import Points
+from pinward.geometry import LatLon, Points
 from pinward.routing.schemas import LegMode
+from pinward.transit.arrays import Records, load_arrays, save_arrays
 from pinward.transit.service_days import convert_date_to_day, get_service_day_start
 
 TIMETABLE_DIRECTORY_NAME = "timetable"
@@ -20,9 +20,6 @@ TRIP_IDS_FILE_NAME = "trip_ids.parquet"
 """The GTFS ids of `Timetable.trips`, which only realtime matching reads."""
 TRANSFER_COLUMNS = ("from_stop", "to_stop", "seconds", "walk_seconds", "first_point", "last_point")
 TRANSFER_TYPE = np.dtype([(name, "i4") for name in TRANSFER_COLUMNS])
-
-type Records = NDArray[np.void]
-"""A NumPy structured array."""
 
 
 @dataclass(frozen=True, slots=True)
@@ -71,6 +68,10 @@ class Catalog(BaseModel):
     lines: list[Line]
     headsigns: list[str]
 
+    @property
+    def stop_points(self) -> list[LatLon]:
+        return [(stop.lat, stop.lon) for stop in self.stops]
+
 
 @dataclass(frozen=True, eq=False)
 class Timetable:
@@ -99,10 +100,6 @@ class Timetable:
     """The paths of all trips and transfer walks."""
 
     @cached_property
-    def stop_points(self) -> Points:
-        return np.array([(stop.lat, stop.lon) for stop in self.catalog.stops])
-
-    @cached_property
     def stop_indices(self) -> dict[tuple[str, str], int]:
         """The index of each stop by feed name and GTFS stop_id."""
         feeds, stops = self.catalog.feeds, self.catalog.stops
@@ -120,16 +117,10 @@ ARRAY_NAMES = [field.name for field in fields(Timetable) if field.name != "catal
 
 
 def save_timetable(timetable: Timetable, directory: Path) -> None:
-    for name in ARRAY_NAMES:
-        np.save(directory / f"{name}.npy", getattr(timetable, name), allow_pickle=False)
+    save_arrays({name: getattr(timetable, name) for name in ARRAY_NAMES}, directory)
     (directory / CATALOG_FILE_NAME).write_text(timetable.catalog.model_dump_json(), "utf-8")
 
 
 def load_timetable(directory: Path) -> Timetable:
-    """Memory-map the arrays, so that all processes of a host share one copy."""
     catalog = Catalog.model_validate_json((directory / CATALOG_FILE_NAME).read_bytes())
-    # asarray drops the np.memmap subclass, which makes every slice several times slower.
-    arrays = {
-        name: np.asarray(np.load(directory / f"{name}.npy", mmap_mode="r")) for name in ARRAY_NAMES
-    }
-    return Timetable(catalog, **arrays)
+    return Timetable(catalog, **load_arrays(ARRAY_NAMES, directory))

@@ -6,13 +6,14 @@ import numpy as np
 import polars as pl
 
 from pinward.geometry import Points
+from pinward.transit.arrays import Records
 from pinward.transit.gtfs.feed import GtfsFeed
 from pinward.transit.gtfs.stop_times import IS_FIRST_STOP
 from pinward.transit.importer.paths import build_paths
 from pinward.transit.importer.transfers import Transfer, TransferRule
 from pinward.transit.importer.trips import expand_frequencies, index_headsigns, summarize_trips
 from pinward.transit.service_days import convert_day_to_date
-from pinward.transit.timetable import TRANSFER_TYPE, Catalog, Feed, Line, Records, Stop, Timetable
+from pinward.transit.timetable import TRANSFER_TYPE, Catalog, Feed, Line, Stop, Timetable
 
 # Feeds without an end use 99991231, where date arithmetic overflows.
 MAX_SERVICE_DAY = 100_000

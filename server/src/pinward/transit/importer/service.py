@@ -17,7 +17,7 @@ from pinward.transit.timetable import (
     Feed,
     save_timetable,
 )
-from pinward.transit.walks import WalkRouter
+from pinward.transit.walking.network import open_walk_network
 
 
 def import_timetable(
@@ -31,8 +31,9 @@ def import_timetable(
             report_progress(message)
 
     report_progress("Routing the walks between stops")
+    network = open_walk_network(region, builder.catalog.stop_points)
     transfers = build_transfers(
-        builder.catalog.stops, builder.served_stops, builder.transfer_rules, WalkRouter(region)
+        builder.catalog.stops, builder.served_stops, builder.transfer_rules, network
     )
     directory = region.directory / TIMETABLE_DIRECTORY_NAME
     directory.mkdir()

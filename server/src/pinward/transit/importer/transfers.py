@@ -1,24 +1,22 @@
 """The changes between stops, from street walks, stations and the rules of transfers.txt."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
-from concurrent.futures import ThreadPoolExecutor
+from collections.abc import Sequence
 from itertools import permutations, product
 from typing import NamedTuple
 
-import numpy as np
-
-from pinward.geometry import Points, measure_distances, measure_path
+from pinward.geometry import Points, measure_path
+from pinward.transit.dijkstra import NO_EDGE
 from pinward.transit.gtfs.stops import TransferType
+from pinward.transit.nearby_stops import NearbyStops
 from pinward.transit.timetable import Stop
-from pinward.transit.walks import WALK_METERS_PER_SECOND, Walk, WalkRouter
+from pinward.transit.walking.graph import WALK_METERS_PER_SECOND
+from pinward.transit.walking.network import WalkNetwork
+from pinward.transit.walking.tree import Walk
 
-MAX_TRANSFER_METERS = 400
-"""In a straight line."""
 MAX_TRANSFER_WALK_SECONDS = 600
 CHANGE_MARGIN_SECONDS = 60
 STATION_DETOUR_FACTOR = 2
-THREAD_COUNT = 4
 
 type StopPair = tuple[int, int]
 
@@ -38,16 +36,17 @@ class Transfer(NamedTuple):
 
 
 def build_transfers(
-    stops: Sequence[Stop], served_stops: list[int], rules: list[TransferRule], router: WalkRouter
+    stops: Sequence[Stop], served_stops: list[int], rules: list[TransferRule], network: WalkNetwork
 ) -> list[Transfer]:
     """Return every possible change, including those from a stop to itself."""
-    points = np.array([(stop.lat, stop.lon) for stop in stops])
+    points = network.stop_links["point"]
     platforms = defaultdict(list)
     for stop in served_stops:
         if (station := stops[stop].parent) is not None:
             platforms[station].append(stop)
     rules_by_pair = _expand_station_rules(rules, platforms)
-    street_walks = _route_nearby_stops(points, served_stops, router)
+    street_stops = {stop for stop in served_stops if network.stop_links["edge"][stop] != NO_EDGE}
+    street_walks = _find_street_walks(network, street_stops)
     # The feed connects these pairs, even where the map has no corridor between the platforms.
     declared_pairs = {
         *((stop, stop) for stop in served_stops),
@@ -96,24 +95,13 @@ def _estimate_station_walk(ends: Points) -> Walk:
     return Walk(round(measure_path(ends) * STATION_DETOUR_FACTOR / WALK_METERS_PER_SECOND), ends)
 
 
-def _route_nearby_stops(
-    points: Points, served_stops: list[int], router: WalkRouter
-) -> dict[StopPair, Walk]:
-    street_stops = [stop for stop in served_stops if router.is_near_street(points[stop])]
-    pairs = list(_find_nearby_pairs(points, street_stops))
-    with ThreadPoolExecutor(THREAD_COUNT) as executor:
-        found = list(executor.map(lambda pair: router.find_walk(*points[list(pair)]), pairs))
+def _find_street_walks(network: WalkNetwork, stops: set[int]) -> dict[StopPair, Walk]:
     walks = {}
-    for (first, second), walk in zip(pairs, found, strict=True):
-        if walk and walk.seconds <= MAX_TRANSFER_WALK_SECONDS:
-            walks[first, second] = walk
-            walks[second, first] = Walk(walk.seconds, walk.path[::-1])
+    for stop in stops:
+        link = network.stop_links[stop]
+        nearby = NearbyStops(network, link, MAX_TRANSFER_WALK_SECONDS)
+        for other in nearby.walks.stops.tolist():
+            if other < stop and other in stops:
+                walks[stop, other] = nearby.trace_walk(other)
+                walks[other, stop] = walks[stop, other].reverse_direction()
     return walks
-
-
-def _find_nearby_pairs(points: Points, stops: list[int]) -> Iterator[StopPair]:
-    stop_points = points[stops]
-    for index, stop in enumerate(stops):
-        distances = measure_distances(stop_points[index], stop_points[:index])
-        for other in np.flatnonzero(distances <= MAX_TRANSFER_METERS):
-            yield stops[other], stop

@@ -5,8 +5,9 @@ from collections.abc import Iterator
 import numpy as np
 from google.transit.gtfs_realtime_pb2 import TripDescriptor, TripUpdate
 
+from pinward.transit.arrays import Records
 from pinward.transit.realtime.snapshot import MAX_DELAY_SECONDS, STOP_UPDATE_TYPE, StopState
-from pinward.transit.timetable import Records, Timetable
+from pinward.transit.timetable import Timetable
 
 REMOVED_TRIP_STATES = {
     TripDescriptor.CANCELED: StopState.CANCELLED,

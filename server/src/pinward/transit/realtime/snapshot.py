@@ -10,7 +10,7 @@ from pathlib import Path
 import numpy as np
 
 from pinward.files import write_file_atomically
-from pinward.transit.timetable import Records
+from pinward.transit.arrays import Records
 
 SNAPSHOT_FILE_PATTERN = "realtime-v1-{source_name}.npz"
 MAX_AGE_SECONDS = 300

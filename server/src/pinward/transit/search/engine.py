@@ -30,6 +30,6 @@ class RaptorSearch:
 
 
 def warm_up_search() -> None:
-    """Compile the search or load it from Numba's cache, so that no request waits for that."""
+    """Compile RAPTOR and Dijkstra's algorithm, or load them from Numba's cache."""
     no_walks = StopWalks(np.empty(0, np.int32), np.empty(0, np.int32))
-    search_rides(build_network([], np.empty(0, TRANSFER_TYPE), 1), no_walks, no_walks, 0, 0)
+    search_rides(build_network([], np.zeros(1, TRANSFER_TYPE), 1), no_walks, no_walks, 0, 0)

@@ -6,21 +6,20 @@ from typing import NamedTuple
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
-from pinward.transit.schedule import Route
-from pinward.transit.timetable import Records
+from pinward.transit.arrays import Integers, Records, compute_offsets
+from pinward.transit.schedule import DEPARTURE, WINDOW_SECONDS, Route
+from pinward.transit.search.landmarks import measure_landmark_seconds
 
-type Integers = NDArray[np.int32]
+INTERVAL_SECONDS = 600
+
 type Indices = NDArray[np.uint32]
 """Unsigned, which spares compiled code the check for a negative index."""
 
 
 class Network(NamedTuple):
-    """A slot is one stop of one route.
+    """A slot is one stop of one route."""
 
-    Each `*_offsets` array delimits ranges: the items of row i are offsets[i] to offsets[i + 1].
-    """
-
-    route_slot_offsets: Integers
+    route_slot_offsets: Indices
     route_run_counts: Integers
     slot_routes: Indices
     slot_stops: Indices
@@ -29,12 +28,14 @@ class Network(NamedTuple):
     route_time_offsets: Integers
     times: Integers
     """Indexed [route_time_offsets[route] + run * stop count + position, ARRIVAL or DEPARTURE]."""
-    stop_slot_offsets: Integers
+    first_active_runs: Integers
+    """The first run that has not ended yet, indexed [time // INTERVAL_SECONDS, route]."""
+    stop_slot_offsets: Indices
     stop_slots: Indices
-    stop_transfer_offsets: Integers
+    stop_transfer_offsets: Indices
     transfer_stops: Indices
     transfer_seconds: Integers
-    """Ascending for each stop."""
+    landmark_seconds: NDArray[np.int16]
 
 
 def build_network(routes: Sequence[Route], transfers: Records, stop_count: int) -> Network:
@@ -44,22 +45,25 @@ def build_network(routes: Sequence[Route], transfers: Records, stop_count: int) 
     is_served = _join_arrays((route.is_served for route in routes), np.bool_)
     can_board = is_served & _join_arrays((route.can_board for route in routes), np.bool_)
     can_alight = is_served & _join_arrays((route.can_alight for route in routes), np.bool_)
-    transfers = transfers[np.lexsort((transfers["seconds"], transfers["from_stop"]))]
+    transfers = transfers[np.argsort(transfers["from_stop"], kind="stable")]
+    stop_slot_counts = np.bincount(slot_stops, minlength=stop_count)
     transfer_counts = np.bincount(transfers["from_stop"], minlength=stop_count)
     return Network(
-        route_slot_offsets=_compute_offsets(slot_counts),
+        route_slot_offsets=compute_offsets(slot_counts).astype(np.uint32),
         route_run_counts=run_counts,
         slot_routes=np.arange(len(routes), dtype=np.uint32).repeat(slot_counts),
         slot_stops=slot_stops.astype(np.uint32),
         slot_can_board=can_board,
         slot_can_alight=can_alight,
-        route_time_offsets=_compute_offsets(slot_counts * run_counts),
+        route_time_offsets=compute_offsets(slot_counts * run_counts),
         times=_join_arrays((route.times.ravel() for route in routes), np.int32).reshape(-1, 2),
-        stop_slot_offsets=_compute_offsets(np.bincount(slot_stops, minlength=stop_count)),
+        first_active_runs=_find_first_active_runs(routes),
+        stop_slot_offsets=compute_offsets(stop_slot_counts).astype(np.uint32),
         stop_slots=np.argsort(slot_stops, kind="stable").astype(np.uint32),
-        stop_transfer_offsets=_compute_offsets(transfer_counts),
+        stop_transfer_offsets=compute_offsets(transfer_counts).astype(np.uint32),
         transfer_stops=transfers["to_stop"].astype(np.uint32),
         transfer_seconds=transfers["seconds"].astype(np.int32),
+        landmark_seconds=measure_landmark_seconds(routes, transfers, stop_count),
     )
 
 
@@ -67,5 +71,9 @@ def _join_arrays[Item: np.generic](arrays: Iterable[ArrayLike], dtype: type[Item
     return np.concatenate([np.empty(0, dtype), *arrays], dtype=dtype)
 
 
-def _compute_offsets(counts: NDArray[np.integer]) -> Integers:
-    return np.cumulative_sum(counts, dtype=np.int32, include_initial=True)
+def _find_first_active_runs(routes: Sequence[Route]) -> Integers:
+    start_times = np.arange(0, WINDOW_SECONDS, INTERVAL_SECONDS, dtype=np.int32)
+    runs = np.empty((len(start_times), len(routes)), np.int32)
+    for index, route in enumerate(routes):
+        runs[:, index] = route.times[:, -1, DEPARTURE].searchsorted(start_times)
+    return runs
