@@ -2,6 +2,7 @@
 
 from typing import Any, Literal, NotRequired, TypedDict
 
+import msgspec
 from valhalla import ValhallaError
 
 from pinward.errors import ApiError, ErrorCode
@@ -56,6 +57,11 @@ class Trip(TypedDict):
     summary: TripSummary
 
 
+class RouteResult(TypedDict):
+    trip: Trip
+    alternates: NotRequired[list["RouteResult"]]
+
+
 def build_location(point: Point) -> ValhallaRequest:
     return {"lat": point.lat, "lon": point.lon, "search_filter": SURFACE_FILTER}
 
@@ -87,11 +93,13 @@ def request_trips(region: Region, request: ValhallaRequest) -> list[Trip]:
 
 def _request_trips_once(region: Region, request: ValhallaRequest) -> list[Trip]:
     try:
-        response = region.get_actor().route(request)
+        response = region.get_actor().route(msgspec.json.encode(request).decode())
     except ValhallaError as error:
         if error.code not in CODE_BY_VALHALLA_ERROR:
             raise
         raise ApiError(CODE_BY_VALHALLA_ERROR[error.code], error.message) from error
-    trips: list[Trip] = [result["trip"] for result in [response, *response.get("alternates", [])]]
+    # Decoding only the declared fields is over twice as fast as the bindings' decoding of all.
+    result = msgspec.json.decode(str(response), type=RouteResult)
+    trips = [option["trip"] for option in [result, *result.get("alternates", [])]]
     # Valhalla orders by cost, which includes penalties that take no time.
     return sorted(trips, key=lambda trip: trip["summary"]["time"])

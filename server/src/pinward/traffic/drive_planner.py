@@ -22,8 +22,8 @@ def plan_drive_route(region: Region, request: RouteRequest, now: datetime) -> Ro
     )
 
     def add_traffic(option: RouteOption) -> RouteOption:
-        traffic = describe_route_traffic(region, option, snapshot, now.timestamp())
-        return option.model_copy(update={"traffic": traffic})
+        option.traffic = describe_route_traffic(region, option, snapshot, now.timestamp())
+        return option
 
     response = build_route_response([add_traffic(option) for option in parse_trips(trips)])
     if request.current_route is not None:

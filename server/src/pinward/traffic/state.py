@@ -19,6 +19,7 @@ from pinward.traffic.sources import open_source_store
 
 # The suffix is the version of every file format in the directory.
 DIRECTORY_NAME = "traffic-v1"
+EMPTY_SNAPSHOT = build_snapshot(np.empty(0, OBSERVATION_TYPE), now=0)
 
 
 class TrafficState:
@@ -37,7 +38,7 @@ class TrafficState:
         data stops affecting routes even when no worker is running.
         """
         if not self._directory.exists():
-            return build_snapshot(np.empty(0, OBSERVATION_TYPE), now)
+            return EMPTY_SNAPSHOT
         if snapshot := self._read_valid_snapshot(now):
             return snapshot
         with lock_directory(self._directory):

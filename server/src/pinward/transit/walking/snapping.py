@@ -12,13 +12,9 @@ from pinward.routing.engine import MAIN_NETWORK_SNAPS, SURFACE_FILTER, ValhallaR
 from pinward.transit.dijkstra import NO_EDGE
 from pinward.transit.walking.graph import WALK_METERS_PER_SECOND, WalkGraph
 
-NEAREST_SNAP: ValhallaRequest = {"minimum_reachability": 0, "search_filter": SURFACE_FILTER}
-ENDPOINT_SNAPS = [
-    NEAREST_SNAP,
-    # Valhalla's default of 50 accepts enclosed footways, such as those of a shopping mall.
-    NEAREST_SNAP | {"minimum_reachability": 100},
-    NEAREST_SNAP | MAIN_NETWORK_SNAPS["pedestrian"],
-]
+SURFACE_SNAP: ValhallaRequest = {"search_filter": SURFACE_FILTER}
+NEAREST_SNAP = SURFACE_SNAP | {"minimum_reachability": 0}
+ENDPOINT_SNAPS = [NEAREST_SNAP, SURFACE_SNAP, SURFACE_SNAP | MAIN_NETWORK_SNAPS["pedestrian"]]
 """Each takes longer than the one before it, and looks past larger groups of isolated streets."""
 STOP_SNAP = MAIN_NETWORK_SNAPS["pedestrian"] | {"search_filter": {"exclude_ferry": True}}
 """A stop can be underground."""
