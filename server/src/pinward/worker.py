@@ -1,5 +1,6 @@
 """The Celery application and its periodic tasks."""
 
+import gc
 import logging.config
 import socket
 
@@ -59,6 +60,8 @@ def configure_logging(**_options: object) -> None:
 
 def run_worker(settings: Settings) -> None:
     """Run the scheduler and the tasks until SIGINT or SIGTERM."""
+    # Reading a large feed triggers full collections, which need not scan the imported modules.
+    gc.freeze()
     create_celery_app(settings).worker_main(
         [
             "--quiet",

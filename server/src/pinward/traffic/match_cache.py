@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from itertools import chain
 from pathlib import Path
 
-from pydantic import TypeAdapter
+import msgspec
 
 from pinward.files import write_file_atomically
 from pinward.regions.region import Region
@@ -15,14 +15,14 @@ from pinward.traffic.records import RoadLocation
 
 # Some feeds list a road only while it is congested, so absent locations stay up to this size.
 MAX_ENTRY_COUNT = 100_000
-CACHE_ADAPTER = TypeAdapter(dict[str, Match])
+CACHE_DECODER = msgspec.json.Decoder(dict[str, Match])
 
 
 def match_locations(
     region: Region, locations: Sequence[RoadLocation], cache_path: Path
 ) -> list[Match]:
     """Return the match of each location, computing and storing those missing from the cache."""
-    matches = CACHE_ADAPTER.validate_json(cache_path.read_bytes()) if cache_path.exists() else {}
+    matches = CACHE_DECODER.decode(cache_path.read_bytes()) if cache_path.exists() else {}
     keys = [_hash_location(location) for location in locations]
     missing = {
         key: location for key, location in zip(keys, locations, strict=True) if key not in matches
@@ -31,7 +31,7 @@ def match_locations(
         matches |= {key: match_location(region, location) for key, location in missing.items()}
         if len(matches) > MAX_ENTRY_COUNT:
             matches = {key: matches[key] for key in keys}
-        write_file_atomically(cache_path, CACHE_ADAPTER.dump_json(matches))
+        write_file_atomically(cache_path, msgspec.json.encode(matches))
     return [matches[key] for key in keys]
 
 
