@@ -1,5 +1,6 @@
 """Each process's cache of the regions' timetables, realtime snapshots and schedules."""
 
+import logging
 import threading
 from collections.abc import Iterable
 from contextlib import suppress
@@ -16,6 +17,8 @@ from pinward.transit.search.interface import JourneySearch
 from pinward.transit.service_days import DAY_SECONDS
 from pinward.transit.timetable import TIMETABLE_DIRECTORY_NAME, Timetable, load_timetable
 from pinward.transit.walking.network import open_walk_network
+
+logger = logging.getLogger(__name__)
 
 SCHEDULE_CACHE_SIZE = 4
 
@@ -78,4 +81,8 @@ def warm_up_transit(regions: Iterable[Region]) -> None:
     """Compile the searches and open the regions' files, so that no request waits for that."""
     warm_up_search()
     for region in regions:
-        get_transit_store(region)
+        try:
+            get_transit_store(region)
+        except Exception:
+            # One damaged region must not keep the API from starting.
+            logger.exception("Cannot open the transit files of region %s", region.name)

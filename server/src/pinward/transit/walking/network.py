@@ -28,9 +28,11 @@ class WalkNetwork:
 def open_walk_network(region: Region, stop_points: list[LatLon]) -> WalkNetwork:
     """Load the network, after deriving it from the region's routing graph if it has no files."""
     directory = region.directory / DIRECTORY_NAME
-    with lock_directory(region.directory):
-        if not directory.exists():
-            _save_network(_build_network(region, stop_points), directory)
+    if not directory.exists():
+        with lock_directory(region.directory):
+            # Another process can have built it while this one waited for the lock.
+            if not directory.exists():
+                _save_network(_build_network(region, stop_points), directory)
     arrays = load_arrays(["stop_links", *(field.name for field in fields(WalkGraph))], directory)
     stop_links = arrays.pop("stop_links")
     return WalkNetwork(WalkGraph(**arrays), stop_links)
