@@ -108,6 +108,19 @@ def test_first_ride_of_the_next_day_is_offered_instead_of_a_long_walk(client, im
     assert route["legs"][0]["departAt"] == "2027-02-02T08:10:00+02:00"
 
 
+def test_search_follows_runs_past_the_end_of_the_schedule_window(client, clock, import_feeds):
+    trips = ["A 01:50, Far 03:15", "SouthQuay 01:55, Far 03:20, Airport 03:52"]
+    feed = build_feed("A 08:10, Airport 08:16", *trips)
+    feed["stops.txt"].append(build_stop("Far", (90_000, 0)))
+    import_feeds(feed)
+    clock.now = make_time("01:55")
+
+    assert summarize_options(request_route(client, destination="Airport")) == [
+        "A 08:10 > Airport 08:16",
+        "A 01:50 > Far 03:15, Far 03:20 > Airport 03:52",
+    ]
+
+
 def test_ride_spans_a_clock_change(client, clock, import_feeds):
     import_feeds(build_feed("A 26:55, D 27:05"))
     clock.now = make_time("02:50", "2027-03-28")

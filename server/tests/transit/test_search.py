@@ -6,6 +6,7 @@ from itertools import accumulate, combinations, pairwise, product
 
 import numpy as np
 import polars as pl
+import pytest
 
 from pinward.transit.realtime.snapshot import STOP_UPDATE_TYPE, StopState
 from pinward.transit.schedule import build_schedule
@@ -20,9 +21,10 @@ DAY = date(1970, 1, 1)
 
 
 class RandomCase:
-    """Times are a few seconds apart, so that ties and overtaking are common."""
+    """Times are a few steps apart, so that ties and overtaking are common."""
 
-    def __init__(self, seed):
+    def __init__(self, seed, step_seconds):
+        self.step_seconds = step_seconds
         self.random = random.Random(seed)
         self.trips, self.stop_times, self.updates, self.possible_rides = [], [], {}, set()
         for pattern in range(self.random.randint(3, 12)):
@@ -37,26 +39,29 @@ class RandomCase:
             for _ in range(self.random.randint(1, 8)):
                 self.add_trip(pattern, calls)
         self.transfers = {
-            (origin, target): self.random.randint(0, 4)
+            (origin, target): self.choose_seconds(4)
             for origin, target in product(STOPS, STOPS)
             if self.random.random() < (0.9 if origin == target else 0.1)
         }
         self.access, self.egress = (
-            {stop: self.random.randint(0, 9) for stop in self.random.choices(STOPS, k=2)}
+            {stop: self.choose_seconds(9) for stop in self.random.choices(STOPS, k=2)}
             for _ in range(2)
         )
-        self.departure_time = self.random.randint(0, 20)
+        self.departure_time = self.choose_seconds(20)
+
+    def choose_seconds(self, max_step_count):
+        return self.random.randint(0, max_step_count) * self.step_seconds
 
     def generate_times(self, start, stop_count):
-        steps = [self.random.randint(0, 4) for _ in range(2 * stop_count - 1)]
+        steps = [self.choose_seconds(4) for _ in range(2 * stop_count - 1)]
         return np.array(list(accumulate(steps, initial=start))).reshape(-1, 2)
 
     def add_trip(self, pattern, calls):
-        start = self.random.randint(0, 90)
+        start = self.choose_seconds(90)
         times = scheduled = self.generate_times(start, len(calls))
         states = [StopState.PREDICTED] * len(calls)
         if self.random.random() < 0.3:
-            times = self.generate_times(start + self.random.randint(0, 20), len(calls))
+            times = self.generate_times(start + self.choose_seconds(20), len(calls))
             states = self.random.choices(list(StopState), weights=[1, 6, 1, 1], k=len(calls))
             rows = [
                 (*delays, state) for delays, state in zip(times - scheduled, states, strict=True)
@@ -132,10 +137,11 @@ def is_feasible(case, rides):
     )
 
 
-def test_search_equals_exhaustive_search_on_random_timetables():
+@pytest.mark.parametrize("step_seconds", [1, 550])
+def test_search_equals_exhaustive_search_on_random_timetables(step_seconds):
     seen_ride_counts = set()
     for seed in range(SEED_COUNT):
-        case = RandomCase(seed)
+        case = RandomCase(seed, step_seconds)
 
         journeys = search_with_raptor(case)
 

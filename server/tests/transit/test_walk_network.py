@@ -59,8 +59,14 @@ def test_files_of_an_interrupted_build_are_replaced(client, missing_directory):
     assert summarize_rides(request_route(client)) == "A 08:10 > D 08:16"
 
 
-def test_damaged_transit_files_do_not_stop_other_routes(app, missing_directory):
+def test_damaged_network_does_not_stop_other_routes(app, missing_directory):
     missing_directory.mkdir()
 
     with TestClient(app) as client:
         assert post_route(client).status_code == 200
+
+
+def test_damaged_network_does_not_fail_the_health_check(client, missing_directory):
+    missing_directory.mkdir()
+
+    assert client.get("/health").status_code == 200

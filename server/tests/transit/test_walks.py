@@ -36,8 +36,8 @@ def large_village(village):
 def measure_first_walk(village, import_osm, client, tmp_path):
     """Imports the village and returns the meters from `origin` to stop A, to the nearest 10."""
 
-    def measure(origin=ORIGIN, stop=STOP_A):
-        stops = [build_stop("A", stop), build_stop("D", STOP_D)]
+    def measure(origin=ORIGIN, stop=STOP_A, other_stops=()):
+        stops = [build_stop("A", stop), build_stop("D", STOP_D), *other_stops]
         feed = build_feed("A 08:30, D 08:35", stops=stops)
         gtfs_path = write_gtfs_archive(tmp_path / "feed.zip", feed)
         import_osm(village.write(tmp_path / "village.osm.pbf"), gtfs_paths=[gtfs_path])
@@ -88,6 +88,15 @@ def test_origin_on_an_isolated_footway_joins_the_street(large_village, measure_f
     assert measure_first_walk(origin=(100, 430)) == 930
 
 
+def test_origin_is_not_confined_to_a_stop_on_its_isolated_footway(
+    large_village, measure_first_walk
+):
+    large_village.add_way([(100, 430), (100, 700)], {"highway": "footway"})
+    other_stops = [build_stop("Pier", (100, 690))]
+
+    assert measure_first_walk(origin=(100, 430), other_stops=other_stops) == 930
+
+
 def test_stop_on_an_isolated_platform_joins_the_street(large_village, measure_first_walk):
     large_village.add_way([(50, -20), (150, -20)], {"highway": "footway"})
 
@@ -96,6 +105,12 @@ def test_stop_on_an_isolated_platform_joins_the_street(large_village, measure_fi
 
 def test_walk_within_one_block_passes_no_junction(measure_first_walk):
     assert measure_first_walk(origin=(200, 0), stop=(120, 0)) == 80
+
+
+def test_walk_between_the_ends_of_a_crescent_takes_the_street(village, measure_first_walk):
+    village.add_way([(500, 0), (500, -1400), (600, -1400), (600, 0)], {"highway": "residential"})
+
+    assert measure_first_walk(origin=(500, -60), stop=(600, -60)) == 220
 
 
 def test_walk_leaves_a_loop_by_its_shorter_side(village, measure_first_walk):

@@ -21,18 +21,21 @@ def plan_drive_route(region: Region, request: RouteRequest, now: datetime) -> Ro
         region, valhalla_request | DEPART_NOW | {"prioritize_bidirectional": True}
     )
 
-    def add_traffic(option: RouteOption) -> RouteOption:
+    def add_traffic(option: RouteOption) -> None:
         option.traffic = describe_route_traffic(region, option, snapshot, now.timestamp())
-        return option
 
-    response = build_route_response([add_traffic(option) for option in parse_trips(trips)])
+    options = parse_trips(trips)
+    for option in options:
+        add_traffic(option)
+    response = build_route_response(options)
     if request.current_route is not None:
         line = decode_current_route(request.current_route.geometry)
         result = trace_remaining_trip(region, line, request.origin, trips[0], snapshot)
         if isinstance(result, str):
             response.current_route = CurrentRouteStatus(state=result, remaining=None)
         else:
-            remaining = add_traffic(_parse_remaining_trip(result, trips))
+            remaining = _parse_remaining_trip(result, trips)
+            add_traffic(remaining)
             response.current_route = CurrentRouteStatus(state="following", remaining=remaining)
     return response
 

@@ -19,6 +19,8 @@ from pinward.transit.service_days import convert_to_local_time
 from pinward.transit.stop_ids import StopReference, encode_stop_id
 from pinward.transit.walking.tree import Walk
 
+MIN_WALK_METERS = 2
+"""Positions on a street are rounded, so a walk from a point to itself can measure 1 m."""
 WALK_FIELDS: dict[str, object] = {
     "mode": "walk",
     "line_name": "",
@@ -61,7 +63,11 @@ class ItineraryFormatter:
             distance_meters=sum(leg.distance_meters for leg, _ in parts),
             geometry=encode_polyline(np.concatenate([path for _, path in parts])),
             steps=[],
-            legs=[leg for leg, _ in parts if leg.mode != "walk" or leg.distance_meters > 0],
+            legs=[
+                leg
+                for leg, _ in parts
+                if leg.mode != "walk" or leg.distance_meters >= MIN_WALK_METERS
+            ],
         )
 
     def _get_transfer_walk(self, from_stop: int, to_stop: int) -> Walk:

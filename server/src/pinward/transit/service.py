@@ -25,7 +25,7 @@ def plan_transit_route(region: Region, request: RouteRequest, now: datetime) -> 
     requested_time = math.ceil((request.depart_at or now).timestamp())
     schedule, search = store.get_schedule(requested_time, now)
     ends = [(point.lat, point.lon) for point in (request.origin, request.destination)]
-    endpoints = Endpoints(region, store.walk_network, *ends)
+    endpoints = Endpoints(region, store.load_walk_network(region), *ends)
     if itineraries := ItineraryPlanner(search, endpoints).plan_itineraries(requested_time):
         formatter = ItineraryFormatter(region.name, schedule, endpoints)
         return build_route_response(

@@ -16,7 +16,7 @@ from pinward.transit.search.engine import RaptorSearch, warm_up_search
 from pinward.transit.search.interface import JourneySearch
 from pinward.transit.service_days import DAY_SECONDS
 from pinward.transit.timetable import TIMETABLE_DIRECTORY_NAME, Timetable, load_timetable
-from pinward.transit.walking.network import open_walk_network
+from pinward.transit.walking.network import WalkNetwork, open_walk_network
 
 logger = logging.getLogger(__name__)
 
@@ -27,12 +27,17 @@ class TransitStore:
     def __init__(self, region: Region) -> None:
         self.directory = region.directory / TIMETABLE_DIRECTORY_NAME
         self.timetable = load_timetable(self.directory)
-        self.walk_network = open_walk_network(region, self.timetable.catalog.stop_points)
+        self._walk_network: WalkNetwork | None = None
         self._lock = threading.Lock()
         self._snapshots: dict[tuple[Path, int, int], RealtimeSnapshot] = {}
         self._prepare_search = lru_cache(SCHEDULE_CACHE_SIZE)(
             partial(_prepare_search, self.timetable)
         )
+
+    def load_walk_network(self, region: Region) -> WalkNetwork:
+        if self._walk_network is None:
+            self._walk_network = open_walk_network(region, self.timetable.catalog.stop_points)
+        return self._walk_network
 
     def get_snapshot_path(self, source_name: str) -> Path:
         return self.directory / SNAPSHOT_FILE_PATTERN.format(source_name=source_name)
@@ -82,7 +87,8 @@ def warm_up_transit(regions: Iterable[Region]) -> None:
     warm_up_search()
     for region in regions:
         try:
-            get_transit_store(region)
+            if store := get_transit_store(region):
+                store.load_walk_network(region)
         except Exception:
             # One damaged region must not keep the API from starting.
             logger.exception("Cannot open the transit files of region %s", region.name)

@@ -12,9 +12,10 @@ from pinward.transit.nearby_stops import NearbyStops
 from pinward.transit.timetable import Stop
 from pinward.transit.walking.graph import WALK_METERS_PER_SECOND
 from pinward.transit.walking.network import WalkNetwork
-from pinward.transit.walking.tree import Walk
+from pinward.transit.walking.tree import Walk, WalkTree
 
 MAX_TRANSFER_WALK_SECONDS = 600
+MAX_TRANSFER_METERS = MAX_TRANSFER_WALK_SECONDS * WALK_METERS_PER_SECOND
 CHANGE_MARGIN_SECONDS = 60
 STATION_DETOUR_FACTOR = 2
 
@@ -98,8 +99,8 @@ def _estimate_station_walk(ends: Points) -> Walk:
 def _find_street_walks(network: WalkNetwork, stops: set[int]) -> dict[StopPair, Walk]:
     walks = {}
     for stop in stops:
-        link = network.stop_links[stop]
-        nearby = NearbyStops(network, link, MAX_TRANSFER_WALK_SECONDS)
+        tree = WalkTree(network.graph, network.stop_links[stop], MAX_TRANSFER_WALK_SECONDS)
+        nearby = NearbyStops(network.stop_links, [tree], MAX_TRANSFER_METERS)
         for other in nearby.walks.stops.tolist():
             if other < stop and other in stops:
                 walks[stop, other] = nearby.trace_walk(other)

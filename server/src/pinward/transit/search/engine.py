@@ -32,4 +32,6 @@ class RaptorSearch:
 def warm_up_search() -> None:
     """Compile RAPTOR and Dijkstra's algorithm, or load them from Numba's cache."""
     no_walks = StopWalks(np.empty(0, np.int32), np.empty(0, np.int32))
-    search_rides(build_network([], np.zeros(1, TRANSFER_TYPE), 1), no_walks, no_walks, 0, 0)
+    # One stop with a transfer becomes a landmark, from which Dijkstra's algorithm runs.
+    network = build_network([], np.zeros(1, TRANSFER_TYPE), stop_count=1)
+    search_rides(network, no_walks, no_walks, 0, 0)

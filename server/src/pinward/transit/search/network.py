@@ -28,8 +28,9 @@ class Network(NamedTuple):
     route_time_offsets: Integers
     times: Integers
     """Indexed [route_time_offsets[route] + run * stop count + position, ARRIVAL or DEPARTURE]."""
+    interval_seconds: int
     first_active_runs: Integers
-    """The first run that has not ended yet, indexed [time // INTERVAL_SECONDS, route]."""
+    """The first run that has not ended yet, indexed [time // interval_seconds, route]."""
     stop_slot_offsets: Indices
     stop_slots: Indices
     stop_transfer_offsets: Indices
@@ -57,6 +58,7 @@ def build_network(routes: Sequence[Route], transfers: Records, stop_count: int) 
         slot_can_alight=can_alight,
         route_time_offsets=compute_offsets(slot_counts * run_counts),
         times=_join_arrays((route.times.ravel() for route in routes), np.int32).reshape(-1, 2),
+        interval_seconds=INTERVAL_SECONDS,
         first_active_runs=_find_first_active_runs(routes),
         stop_slot_offsets=compute_offsets(stop_slot_counts).astype(np.uint32),
         stop_slots=np.argsort(slot_stops, kind="stable").astype(np.uint32),

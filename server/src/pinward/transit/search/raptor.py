@@ -19,7 +19,7 @@ from pinward.transit.arrays import Integers
 from pinward.transit.schedule import ARRIVAL, DEPARTURE
 from pinward.transit.search.interface import StopWalks
 from pinward.transit.search.landmarks import MAX_LANDMARK_SECONDS
-from pinward.transit.search.network import INTERVAL_SECONDS, Indices, Network
+from pinward.transit.search.network import Indices, Network
 
 MAX_RIDES = 6
 UNREACHED = 2**30
@@ -146,6 +146,8 @@ def _scan_routes(
     reached_stops, reached_count = np.empty(len(labels.arrival_time), np.uint32), 0
     last_stop = NONE
     times, rides, ready_walks = network.times, labels.ride[round_number], labels.ready_walk
+    # A run that starts within the schedule's window can end after it.
+    last_interval = len(network.first_active_runs) - 1
     for route in routes:
         if first_slots[route] == UNREACHED:
             continue
@@ -181,7 +183,8 @@ def _scan_routes(
                 continue
             if run > 0 and times[np.uint32(row - slot_count), DEPARTURE] >= ready_time:
                 # An earlier run can be caught here. Runs are sorted at every stop.
-                run = network.first_active_runs[ready_time // INTERVAL_SECONDS, route]
+                interval = min(ready_time // network.interval_seconds, last_interval)
+                run = network.first_active_runs[interval, route]
                 while times[row_offset + run * slot_count + slot, DEPARTURE] < ready_time:
                     run += 1
                 board_slot, walk = slot, ready_walks[stop]

@@ -8,16 +8,19 @@ from pinward.transit.arrays import Integers, compute_offsets
 from pinward.transit.dijkstra import build_arcs
 from pinward.transit.walking.graph import WALK_METERS_PER_SECOND, WalkGraph
 
-START, END = pl.col("path").list.first(), pl.col("path").list.last()
+FIRST_POINT, LAST_POINT = pl.col("path").list.first(), pl.col("path").list.last()
 
 
 def build_walk_graph(directed_edges: pl.DataFrame) -> WalkGraph:
     """`directed_edges` has the columns of `expansion.EDGE_SCHEMA`."""
     edges = _merge_directions(directed_edges)
-    edge_nodes = _number_nodes(edges, directed_edges.filter("is_start_passable").select(START))
+    edge_nodes = _number_nodes(
+        edges, directed_edges.filter("is_start_passable").select(FIRST_POINT)
+    )
     points = edges["path"].explode().struct.unnest().to_numpy(order="c")
     point_offsets = compute_offsets(edges["path"].list.len().to_numpy())
     costs, seconds = edges.select("cost", "seconds").to_numpy(writable=True).T.astype(np.float32)
+    # Valhalla timed only a part of each edge on which an expansion began.
     for edge in np.flatnonzero(np.isnan(seconds)):
         meters = measure_path(points[point_offsets[edge] : point_offsets[edge + 1]])
         costs[edge] = seconds[edge] = meters / WALK_METERS_PER_SECOND
@@ -35,19 +38,18 @@ def build_walk_graph(directed_edges: pl.DataFrame) -> WalkGraph:
 
 
 def _merge_directions(directed_edges: pl.DataFrame) -> pl.DataFrame:
-    path = pl.col("path")
+    """The two directions of an edge have no common id, but one's path is the other's reversed."""
+    key = pl.min_horizontal(pl.col("path").hash(), pl.col("path").list.reverse().hash())
     return (
         directed_edges.sort("edge_id")
-        .group_by(
-            key=pl.min_horizontal(path.hash(), path.list.reverse().hash()), maintain_order=True
-        )
+        .group_by(key=key, maintain_order=True)
         .agg(pl.col("edge_id", "path").first(), pl.col("cost", "seconds").mean())
     )
 
 
 def _number_nodes(edges: pl.DataFrame, passable_points: pl.DataFrame) -> Integers:
     """Edges share a node at a passable point. At a barrier, such as a locked gate, they do not."""
-    ends = pl.concat([edges.select(START), edges.select(END)])
+    ends = pl.concat([edges.select(FIRST_POINT), edges.select(LAST_POINT)])
     nodes = passable_points.unique().sort("path").with_row_index("node")
     own_node = len(nodes) + pl.col("node").is_null().cum_sum() - 1
     numbers = ends.join(nodes, on="path", how="left", maintain_order="left").select(

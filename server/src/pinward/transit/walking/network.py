@@ -1,5 +1,6 @@
 """A region's WalkGraph with its stops, and their files."""
 
+import logging
 from dataclasses import dataclass, fields
 from pathlib import Path
 
@@ -12,7 +13,9 @@ from pinward.transit.arrays import Records, load_arrays, save_arrays
 from pinward.transit.walking.builder import build_walk_graph
 from pinward.transit.walking.expansion import read_edges_near_stops
 from pinward.transit.walking.graph import WalkGraph
-from pinward.transit.walking.snapping import build_link, locate_stop
+from pinward.transit.walking.snapping import STOP_SNAP, build_link, locate_best_connected
+
+logger = logging.getLogger(__name__)
 
 # The suffix is the version of every file format in the directory.
 DIRECTORY_NAME = "walking-v1"
@@ -32,14 +35,16 @@ def open_walk_network(region: Region, stop_points: list[LatLon]) -> WalkNetwork:
         with lock_directory(region.directory):
             # Another process can have built it while this one waited for the lock.
             if not directory.exists():
+                logger.info("Building the walking graph of region %s", region.name)
                 _save_network(_build_network(region, stop_points), directory)
+                logger.info("Built the walking graph of region %s", region.name)
     arrays = load_arrays(["stop_links", *(field.name for field in fields(WalkGraph))], directory)
     stop_links = arrays.pop("stop_links")
     return WalkNetwork(WalkGraph(**arrays), stop_links)
 
 
 def _build_network(region: Region, stop_points: list[LatLon]) -> WalkNetwork:
-    positions = [locate_stop(region, point) for point in stop_points]
+    positions = [locate_best_connected(region, point, STOP_SNAP) for point in stop_points]
     graph = build_walk_graph(read_edges_near_stops(region, positions))
     links = [build_link(graph, *stop) for stop in zip(stop_points, positions, strict=True)]
     return WalkNetwork(graph, np.array(links))

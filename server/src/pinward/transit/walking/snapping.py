@@ -16,7 +16,7 @@ SURFACE_SNAP: ValhallaRequest = {"search_filter": SURFACE_FILTER}
 NEAREST_SNAP = SURFACE_SNAP | {"minimum_reachability": 0}
 ENDPOINT_SNAPS = [NEAREST_SNAP, SURFACE_SNAP, SURFACE_SNAP | MAIN_NETWORK_SNAPS["pedestrian"]]
 """Each takes longer than the one before it, and looks past larger groups of isolated streets."""
-STOP_SNAP = MAIN_NETWORK_SNAPS["pedestrian"] | {"search_filter": {"exclude_ferry": True}}
+STOP_SNAP: ValhallaRequest = {"search_filter": {"exclude_ferry": True}}
 """A stop can be underground."""
 
 LINK_TYPE = np.dtype([("point", "f8", 2), ("edge", "i8"), ("fraction", "f8"), ("seconds", "f8")])
@@ -31,9 +31,11 @@ class StreetPosition(NamedTuple):
     reachable_node_count: int
 
 
-def locate_stop(region: Region, point: LatLon) -> list[StreetPosition]:
+def locate_best_connected(
+    region: Region, point: LatLon, snap: ValhallaRequest
+) -> list[StreetPosition]:
     """Return the nearest positions on the best connected of the streets beside `point`."""
-    positions = _locate_streets(region, point, STOP_SNAP)
+    positions = _locate_streets(region, point, snap | MAIN_NETWORK_SNAPS["pedestrian"])
     max_count = max((position.reachable_node_count for position in positions), default=0)
     return [position for position in positions if position.reachable_node_count == max_count]
 
