@@ -71,5 +71,7 @@ export const TOAST_DURATION_MS = 5000;
 /** For controls over a map, which larger text would cover. */
 export const OVERLAY_MAX_FONT_SCALE = 1.4;
 
+export const MAP_LEGAL_LABEL_HEIGHT = 20;
+
 /** Excludes the bottom safe area inset. */
 export const TAB_BAR_HEIGHT = 56;

@@ -10,6 +10,7 @@ export const MAX_PARKING_AGE_MS = 48 * HOUR_MS;
 
 function selectNewestCar(pins: readonly Pin[]): Pin | null {
   const cars = pins.filter((pin) => pin.type === 'car');
+  // An unknown creation date is the epoch, so it is the newest only if no car has a date.
   const newestCar = maxBy(cars, (pin) => Date.parse(pin.createdAt));
   return newestCar && hasCreationDate(newestCar) ? newestCar : null;
 }

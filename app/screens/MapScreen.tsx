@@ -11,7 +11,7 @@ import { PinMap } from '@/components/map/PinMap';
 import { DamagedDataBanner } from '@/components/pins/DamagedDataBanner';
 import { SavePinSheet } from '@/components/pins/SavePinSheet';
 import { MapTripPanel } from '@/components/trip/MapTripPanel';
-import { TAB_BAR_HEIGHT } from '@/constants/theme';
+import { MAP_LEGAL_LABEL_HEIGHT, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useLocationAccess, useLocationUpdates } from '@/hooks/location/useLocation';
 import { useOfferCarRemoval } from '@/hooks/pins/useOfferCarRemoval';
 import { useFollowingCamera } from '@/hooks/useFollowingCamera';
@@ -49,7 +49,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
     [draftMarker],
   );
   const tabBarHeight = TAB_BAR_HEIGHT + safeArea.bottom;
-  useToastInset(tabBarHeight + panelHeight);
+  useToastInset(tabBarHeight + panelHeight + MAP_LEGAL_LABEL_HEIGHT);
   useLocationUpdates();
 
   // The sheet also covers the tab bar, which is below the map.

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OVERLAY_MAX_FONT_SCALE } from '@/constants/theme';
+import { MAP_LEGAL_LABEL_HEIGHT, OVERLAY_MAX_FONT_SCALE } from '@/constants/theme';
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -58,7 +58,7 @@ export function MapOverlay({
             {tools}
           </PassThroughView>
         </PassThroughView>
-        <ToastSpacer />
+        <ToastSpacer gap={MAP_LEGAL_LABEL_HEIGHT} />
         <View onLayout={onPanelLayout} style={tw`mx-3 pb-3`}>
           {panel}
         </View>

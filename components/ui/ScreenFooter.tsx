@@ -12,6 +12,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
   const { bottom } = useSafeAreaInsets();
   const [height, onLayout] = useMeasuredHeight();
   useToastInset(height);
+  // The outer view is measured because react-native-web reports no change to a view's own padding.
   return (
     <View onLayout={onLayout}>
       <View
