@@ -11,6 +11,7 @@ from pinward.transit.schedule import DEPARTURE, WINDOW_SECONDS, Route
 from pinward.transit.search.landmarks import measure_landmark_seconds
 
 INTERVAL_SECONDS = 600
+NEVER = np.iinfo(np.int32).max
 
 type Indices = NDArray[np.uint32]
 """Unsigned, which spares compiled code the check for a negative index."""
@@ -31,6 +32,8 @@ class Network(NamedTuple):
     interval_seconds: int
     first_active_runs: Integers
     """The first run that has not ended yet, indexed [time // interval_seconds, route]."""
+    first_active_starts: Integers
+    """The time at which each of `first_active_runs` starts."""
     stop_slot_offsets: Indices
     stop_slots: Indices
     stop_transfer_offsets: Indices
@@ -49,6 +52,7 @@ def build_network(routes: Sequence[Route], transfers: Records, stop_count: int) 
     transfers = transfers[np.argsort(transfers["from_stop"], kind="stable")]
     stop_slot_counts = np.bincount(slot_stops, minlength=stop_count)
     transfer_counts = np.bincount(transfers["from_stop"], minlength=stop_count)
+    first_active_runs, first_active_starts = _find_first_active_runs(routes)
     return Network(
         route_slot_offsets=compute_offsets(slot_counts).astype(np.uint32),
         route_run_counts=run_counts,
@@ -59,7 +63,8 @@ def build_network(routes: Sequence[Route], transfers: Records, stop_count: int) 
         route_time_offsets=compute_offsets(slot_counts * run_counts),
         times=_join_arrays((route.times.ravel() for route in routes), np.int32).reshape(-1, 2),
         interval_seconds=INTERVAL_SECONDS,
-        first_active_runs=_find_first_active_runs(routes),
+        first_active_runs=first_active_runs,
+        first_active_starts=first_active_starts,
         stop_slot_offsets=compute_offsets(stop_slot_counts).astype(np.uint32),
         stop_slots=np.argsort(slot_stops, kind="stable").astype(np.uint32),
         stop_transfer_offsets=compute_offsets(transfer_counts).astype(np.uint32),
@@ -73,9 +78,10 @@ def _join_arrays[Item: np.generic](arrays: Iterable[ArrayLike], dtype: type[Item
     return np.concatenate([np.empty(0, dtype), *arrays], dtype=dtype)
 
 
-def _find_first_active_runs(routes: Sequence[Route]) -> Integers:
-    start_times = np.arange(0, WINDOW_SECONDS, INTERVAL_SECONDS, dtype=np.int32)
-    runs = np.empty((len(start_times), len(routes)), np.int32)
+def _find_first_active_runs(routes: Sequence[Route]) -> tuple[Integers, Integers]:
+    interval_starts = np.arange(0, WINDOW_SECONDS, INTERVAL_SECONDS, dtype=np.int32)
+    runs, run_starts = np.empty((2, len(interval_starts), len(routes)), np.int32)
     for index, route in enumerate(routes):
-        runs[:, index] = route.times[:, -1, DEPARTURE].searchsorted(start_times)
-    return runs
+        runs[:, index] = route.times[:, -1, DEPARTURE].searchsorted(interval_starts)
+        run_starts[:, index] = np.append(route.times[:, 0, DEPARTURE], NEVER)[runs[:, index]]
+    return runs, run_starts

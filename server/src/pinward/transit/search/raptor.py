@@ -65,11 +65,13 @@ def search_rides(
     # Routes that pass an egress stop go first: they lower the deadline, which prunes the others.
     is_egress_route = _find_marked_slots(network, egress.stops.astype(np.uint32))[0] != UNREACHED
     routes = np.append(np.flatnonzero(is_egress_route), np.flatnonzero(~is_egress_route))
+    interval = min(departure_time // network.interval_seconds, len(network.first_active_runs) - 1)
+    next_starts = network.first_active_starts[interval]
     marked_stops = access.stops.astype(np.uint32)
     rides, row_count = np.empty((MAX_RIDES**2, 9), np.int32), 0
     for round_number in range(1, MAX_RIDES + 1):
         reached_stops, last_stop, deadline = _scan_routes(
-            network, labels, routes, marked_stops, round_number, deadline
+            network, labels, routes, next_starts, marked_stops, round_number, deadline
         )
         if last_stop != NONE:
             _trace_journey(network, labels, last_stop, rides[row_count : row_count + round_number])
@@ -137,6 +139,7 @@ def _scan_routes(
     network: Network,
     labels: Labels,
     routes: NDArray[np.intp],
+    next_starts: Integers,
     marked_stops: Indices,
     round_number: int,
     deadline: int,
@@ -149,12 +152,10 @@ def _scan_routes(
     # A run that starts within the schedule's window can end after it.
     last_interval = len(network.first_active_runs) - 1
     for route in routes:
-        if first_slots[route] == UNREACHED:
+        if first_slots[route] == UNREACHED or next_starts[route] >= deadline:
             continue
-        start_slot, end_slot = (
-            network.route_slot_offsets[route],
-            network.route_slot_offsets[route + 1],
-        )
+        start_slot = network.route_slot_offsets[route]
+        end_slot = network.route_slot_offsets[route + 1]
         slot_count = np.int64(end_slot - start_slot)
         row_offset = network.route_time_offsets[route] - start_slot
         # `run` stays one past the route's last run until a run is boarded.
