@@ -6,7 +6,7 @@ from itertools import pairwise
 from pathlib import Path
 from typing import NamedTuple
 
-from dev.gtfs_archive import Rows, write_gtfs_archive
+from dev.gtfs_archive import Rows, format_gtfs_time, write_gtfs_archive
 from dev.sample_lines import LINES, STOPS, SampleLine
 from pinward.geometry import compute_distance_meters
 from pinward.transit.gtfs.calendar import WEEKDAYS
@@ -121,7 +121,7 @@ def _generate_stop_times(trip: SampleTrip) -> Iterator[dict[str, object]]:
         distance = compute_distance_meters(STOPS[previous], STOPS[stop])
         minutes.append(minutes[-1] + max(1, round(distance / METERS_PER_MINUTE)))
     for sequence, (stop, minute) in enumerate(zip(trip.stops, minutes, strict=True)):
-        time = f"{minute // 60:02}:{minute % 60:02}:00"
+        time = format_gtfs_time(minute * 60)
         yield {
             "trip_id": trip.id,
             "arrival_time": time,
