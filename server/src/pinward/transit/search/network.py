@@ -11,7 +11,7 @@ from pinward.transit.schedule import DEPARTURE, WINDOW_SECONDS, Route
 from pinward.transit.search.landmarks import measure_landmark_seconds
 
 INTERVAL_SECONDS = 600
-NEVER = np.iinfo(np.int32).max
+NO_START_TIME = np.iinfo(np.int32).max
 
 type Indices = NDArray[np.uint32]
 """Unsigned, which spares compiled code the check for a negative index."""
@@ -83,5 +83,7 @@ def _find_first_active_runs(routes: Sequence[Route]) -> tuple[Integers, Integers
     runs, run_starts = np.empty((2, len(interval_starts), len(routes)), np.int32)
     for index, route in enumerate(routes):
         runs[:, index] = route.times[:, -1, DEPARTURE].searchsorted(interval_starts)
-        run_starts[:, index] = np.append(route.times[:, 0, DEPARTURE], NEVER)[runs[:, index]]
+        run_starts[:, index] = np.append(route.times[:, 0, DEPARTURE], NO_START_TIME)[
+            runs[:, index]
+        ]
     return runs, run_starts
